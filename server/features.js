@@ -1,0 +1,4 @@
+import { accountRoutes } from './account/routes.js';
+import { serviceRoutes } from './service/routes.js';
+
+export const FEATURES = [serviceRoutes, accountRoutes];
