@@ -1,0 +1,40 @@
+import { dateReader } from './cells/dates.js';
+import { changeEnvironment } from './environments.js';
+import { ImportRun } from './importRun.js';
+import { kindNamed } from './kinds/index.js';
+import { AdminRefusal, Problems } from './refusal.js';
+import { readRows } from './table/readRows.js';
+import { readTable } from './table/readTable.js';
+
+const datesIn = ({ columns, rows }) =>
+  columns
+    .filter(({ spec }) => spec.holdsDates)
+    .flatMap(({ index }) => rows.map(({ cells }) => cells[index] ?? ''));
+
+/**
+ * Imports the whole file, or throws an AdminRefusal and stores nothing. `columns` maps our column
+ * names to the file's headings. Returns the counts `added`, `changed` and `unchanged`, the
+ * `ignoredColumns`, and `notes`: lines for the office to read, by heading.
+ */
+export async function importFile(db, options) {
+  const { environmentId, file, dateOrder, sheet, dryRun = false, onProgress = () => {} } = options;
+  const kind = kindNamed(options.kind);
+  if (options.withdrawAbsent && options.kind !== 'students') {
+    throw new AdminRefusal('--withdraw-absent goes with a students file only.');
+  }
+  const problems = new Problems();
+  const table = await readTable(file, { kind, chosen: options.columns ?? {}, sheet, problems });
+
+  async function apply(tx, environment) {
+    const { columns } = table;
+    const run = new ImportRun({ tx, environment, columns, problems, options, onProgress });
+    const school = await kind.load(tx, environment);
+    const readDate = dateReader(datesIn(table), { dateOrder, timeZone: environment.timeZone });
+    const rows = readRows(table, { ...school, environment, readDate }, run);
+    const save = await kind.plan(run, rows, school);
+    problems.refuseIfAny();
+    await save();
+    return { kind: options.kind, dryRun, ...run.report, ignoredColumns: table.ignored };
+  }
+  return changeEnvironment(db, environmentId, apply, { dryRun });
+}

@@ -1,0 +1,79 @@
+// What the classroom, since and left_on cells of a students file do to a child's RoomHistory.
+
+const later = (one, other) => (one > other ? one : other);
+
+function enterFirstRoom({ environment }, history, { classroom, since }) {
+  const { yearStartsOn, rosterDay } = environment;
+  const startsLater = since > rosterDay;
+  if (!startsLater) history.enter(classroom.id, yearStartsOn);
+  if (since > yearStartsOn) history.enter(classroom.id, since);
+}
+
+function moveOnDate(run, history, row) {
+  const { classroom, since } = row.values;
+  const { year, yearStartsOn } = run.environment;
+  if (since >= yearStartsOn) {
+    history.enter(classroom.id, since);
+  } else if (history.roomOn(yearStartsOn) !== classroom.id) {
+    const cause = `a move to ${classroom.name} on ${since} is before ${year}, which starts on ${yearStartsOn}.`;
+    run.problem(row, 'since', cause);
+  }
+}
+
+function moveToday(run, history, row) {
+  const { classroom, left_on: leftOn } = row.values;
+  const { rosterDay } = run.environment;
+  // Going back to a room needs a date, so that importing an old file again undoes nothing.
+  if (history.hasBeenIn(classroom.id, rosterDay)) return;
+  if (leftOn && leftOn <= rosterDay) {
+    const cause = `the child left on ${leftOn}, so the move to ${classroom.name} needs its date.`;
+    run.problem(row, 'since', cause);
+  } else {
+    history.enter(classroom.id, rosterDay);
+  }
+}
+
+function applyRow(run, history, row) {
+  const { classroom, since, left_on: leftOn } = row.values;
+  if (since && leftOn && leftOn < since) {
+    return run.problem(row, 'left_on', `${leftOn} is before the row’s since, ${since}.`);
+  }
+  if (leftOn === null) history.undoLeaving();
+
+  if (!classroom) run.requireForNew(row, 'since', since ? ['classroom'] : []);
+  else if (history.isEmpty) enterFirstRoom(run, history, row.values);
+  else if (since) moveOnDate(run, history, row);
+  else moveToday(run, history, row);
+
+  if (leftOn) history.leave(later(leftOn, run.environment.yearStartsOn));
+}
+
+/** Says so where the roster will not be what the child's last row might lead the office to expect. */
+function noteSurprises(run, history, label, { classroom, since, left_on: leftOn }) {
+  const { rosterDay, yearStartsOn } = run.environment;
+  const { stays } = history;
+  if (classroom && !since && !leftOn && history.roomOn(rosterDay) !== classroom.id) {
+    const heading = 'Not moved back to a room they have left (give the date in a since column)';
+    run.note(heading, `${label}: ${classroom.name}`);
+  }
+  const comeback = leftOn && stays.find((stay) => stay.startsOn > leftOn);
+  if (comeback) {
+    const heading = 'On the roster again after left_on, because of a later move';
+    run.note(heading, `${label}: from ${comeback.startsOn}`);
+  }
+  const restated = stays.find((stay) => stay.restatedOn.includes(since));
+  if (restated?.startsOn > yearStartsOn) {
+    const heading = 'Already in that room from an earlier day, which stands';
+    run.note(heading, `${label}: from ${restated.startsOn}`);
+  }
+}
+
+/** Applies one child's rows, earliest first. Rows with the same `since` must agree. */
+export function applyPlacements(run, history, label, rows) {
+  const sinceOf = (values) => values.since ?? '';
+  const placements = run
+    .merge(rows, sinceOf, ['classroom', 'left_on'])
+    .sort((a, b) => (sinceOf(a.values) < sinceOf(b.values) ? -1 : 1));
+  for (const row of placements) applyRow(run, history, row);
+  noteSurprises(run, history, label, placements.at(-1).values);
+}

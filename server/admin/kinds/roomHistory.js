@@ -1,0 +1,79 @@
+import { addDays } from '@transom/domain/calendar';
+
+/**
+ * Where one child is through one school year, kept as the days on which that changes. A late file
+ * adds its day among the others, so the order in which dated files arrive does not matter.
+ */
+export class RoomHistory {
+  // Each day maps to the room entered on it, or to null for leaving the school.
+  #steps = new Map();
+
+  /** `stays` are the child's enrollments of this year, in date order. */
+  constructor(stays) {
+    for (const { classroomId, startsOn, endsOn, restatedOn } of stays) {
+      for (const day of [startsOn, ...restatedOn]) this.enter(classroomId, day);
+      if (endsOn) this.#steps.set(endsOn, null);
+    }
+  }
+
+  get #days() {
+    return [...this.#steps.keys()].sort();
+  }
+
+  get isEmpty() {
+    return this.#steps.size === 0;
+  }
+
+  #lastStepBy(day) {
+    return this.#days.findLast((step) => step <= day);
+  }
+
+  roomOn(day) {
+    return this.#steps.get(this.#lastStepBy(day)) ?? null;
+  }
+
+  hasBeenIn(classroomId, byDay) {
+    return [...this.#steps].some(([day, room]) => room === classroomId && day <= byDay);
+  }
+
+  enter(classroomId, day) {
+    this.#steps.set(day, classroomId);
+  }
+
+  /** Leaving again without having come back corrects the day of leaving. */
+  leave(day) {
+    this.#forgetIfLeaving(this.#lastStepBy(addDays(day, -1)));
+    this.#steps.set(day, null);
+  }
+
+  /** Leaves, and calls off any move planned for later. */
+  withdraw(day) {
+    for (const step of this.#days) if (step > day) this.#steps.delete(step);
+    this.#steps.set(day, null);
+  }
+
+  undoLeaving() {
+    this.#forgetIfLeaving(this.#days.at(-1));
+  }
+
+  #forgetIfLeaving(day) {
+    if (this.#steps.get(day) === null) this.#steps.delete(day);
+  }
+
+  /** The history as enrollments, which cannot overlap. */
+  get stays() {
+    const stays = [];
+    let open = null;
+    for (const day of this.#days) {
+      const classroomId = this.#steps.get(day);
+      if (open?.classroomId === classroomId) {
+        open.restatedOn.push(day);
+        continue;
+      }
+      if (open) open.endsOn = day;
+      open = classroomId && { classroomId, startsOn: day, endsOn: null, restatedOn: [] };
+      if (open) stays.push(open);
+    }
+    return stays;
+  }
+}

@@ -1,0 +1,51 @@
+import { createReadStream } from 'node:fs';
+import { LIMITS } from '@transom/domain/limits';
+import { oneLine } from '../cells/text.js';
+import { AdminRefusal } from '../refusal.js';
+import { readCsv } from './csv.js';
+import { columnMatcher, findHeader, readHeader } from './header.js';
+import { tooManyBytes, tooManyRows } from './limits.js';
+
+const FILE_FAULTS = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'you may not open it',
+};
+
+async function readBytes(file) {
+  // Reading stops one byte past the limit, which also holds for a pipe, whose size is unknown.
+  const stream = createReadStream(file, { end: LIMITS.importBytes });
+  const chunks = await stream.toArray().catch((error) => {
+    throw new AdminRefusal(`${file} can’t be read: ${FILE_FAULTS[error.code] ?? error.message}.`);
+  });
+  const bytes = Buffer.concat(chunks);
+  if (bytes.length > LIMITS.importBytes) throw tooManyBytes();
+  return bytes;
+}
+
+function ignoredHeadings(header, columns, rows) {
+  const read = new Set(columns.map((column) => column.index));
+  return header.cells.map(oneLine).flatMap((heading, index) => {
+    if (read.has(index)) return [];
+    if (heading) return [heading];
+    const filled = rows.some(({ cells }) => cells[index]?.trim());
+    return filled ? [`column ${index + 1} (no heading)`] : [];
+  });
+}
+
+/** A CSV or .xlsx file as the kind's columns and the rows of text under them. */
+export async function readTable(file, { kind, chosen, problems }) {
+  const match = columnMatcher(kind, chosen);
+  const bytes = await readBytes(file);
+  const allRows = readCsv(bytes, (rows) => findHeader(rows, match).fit);
+  if (allRows.length === 0) throw new AdminRefusal('The file is empty.');
+
+  const { position } = findHeader(allRows, match);
+  const header = allRows[position];
+  const rows = allRows.slice(position + 1);
+  if (rows.length > LIMITS.importRows) throw tooManyRows();
+
+  const columns = readHeader(header, { kind, match, chosen, problems });
+  problems.refuseIfAny();
+  return { header, columns, rows, ignored: ignoredHeadings(header, columns, rows) };
+}
