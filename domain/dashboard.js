@@ -1,0 +1,98 @@
+import { daysBetween } from './calendar.js';
+import { JOURNEY_STAGES } from './classrooms.js';
+import { FOI_DOMAINS, FOI_LEVELS, foiLabel, foiLevelOf } from './fidelity.js';
+import { isGiven, mean, NEEDS_IMPROVEMENT_BELOW, settle, showRate, sum, tally } from './figures.js';
+import { isReviewDue } from './focus.js';
+import { compareText, counted } from './text.js';
+
+const WALKTHROUGH_DUE_DAYS = 30;
+const MANY_BELOW_SHARE = 1 / 4;
+
+/** Why a room needs attention. The list's order rests on these and on nothing hidden. */
+export function attentionReasons(room, today) {
+  const { walkedOn, belowCount, brainScore, pendingRequests } = room;
+  const reasons = {
+    fidelity: room.foiLevel === 'Low' && foiLabel('Low'),
+    growth: room.growthPoints < 0 && growthLabel(room),
+    below:
+      belowCount > 0 &&
+      belowCount >= brainScore.count * MANY_BELOW_SHARE &&
+      `${belowCount} of ${brainScore.count} below ${NEEDS_IMPROVEMENT_BELOW}`,
+    request: pendingRequests > 0 && counted(pendingRequests, 'pending request'),
+    walkthrough: walkedOn
+      ? daysBetween(walkedOn, today) > WALKTHROUGH_DUE_DAYS &&
+        `No walkthrough in ${daysBetween(walkedOn, today)} days`
+      : foiLabel(null),
+    focus: isReviewDue(room.focusReviewOn, today) && 'Focus review due',
+  };
+  return Object.entries(reasons).flatMap(([kind, text]) => (text ? [{ kind, text }] : []));
+}
+
+const NO_GROWTH_LABELS = {
+  noChildren: 'No children yet',
+  unassessed: 'Nobody assessed yet',
+  baseline: 'Baseline only',
+  unmatched: 'Growth not measured',
+};
+
+export function growthLabel({ growthState, growthRate, growthPoints }) {
+  if (growthState !== 'measured') return NO_GROWTH_LABELS[growthState];
+  if (growthRate === null) return growthPoints > 0 ? 'Rose from 0' : 'Held at 0';
+  const rate = showRate(growthRate);
+  return rate === '0%' && growthPoints < 0 ? 'Slightly falling' : `${rate} growth`;
+}
+
+const byName = (a, b) => compareText(a.name, b.name);
+const rateOrLast = ({ growthRate }) => growthRate ?? -Number.MAX_SAFE_INTEGER;
+
+export const ROOM_ORDERS = {
+  attention: {
+    label: 'Needs attention first',
+    compare: (a, b) => b.reasons.length - a.reasons.length || byName(a, b),
+  },
+  name: { label: 'By name', compare: byName },
+  growth: {
+    label: 'Highest growth first',
+    compare: (a, b) => rateOrLast(b) - rateOrLast(a) || byName(a, b),
+  },
+};
+
+function overallFidelity(rooms) {
+  const walked = rooms.filter(({ foiRatings }) => foiRatings);
+  const meanRating = mean(walked.flatMap(({ foiRatings }) => foiRatings));
+  const levels = rooms.map(({ foiLevel }) => foiLevel).filter(isGiven);
+  const [commonest] = tally(levels, (a, b) => FOI_LEVELS.indexOf(a) - FOI_LEVELS.indexOf(b));
+  return {
+    level: walked.length ? foiLevelOf(meanRating) : (commonest?.value ?? null),
+    mean: meanRating,
+    walkedRooms: walked.length,
+    partA: FOI_DOMAINS.map((domain, index) => ({
+      domain,
+      rating: mean(walked.map(({ foiRatings }) => foiRatings[index])),
+    })),
+  };
+}
+
+/** The summary of any set of the dashboard's rooms. Scores and ages average children, not rooms. */
+export function summarizeRooms(rooms) {
+  const totalOf = (pick) => sum(rooms.map(pick));
+  const averageOf = (field) => {
+    const count = totalOf((room) => room[field].count);
+    return count ? settle(totalOf((room) => room[field].sum) / count) : null;
+  };
+  return {
+    roomCount: rooms.length,
+    foi: overallFidelity(rooms),
+    brainScore: averageOf('brainScore'),
+    neuroAge: averageOf('neuroAge'),
+    actualAge: averageOf('actualAge'),
+    scored: totalOf((room) => room.brainScore.count),
+    belowCount: totalOf((room) => room.belowCount),
+    assessed: totalOf((room) => room.assessed),
+    enrolled: totalOf((room) => room.enrolled),
+    stages: JOURNEY_STAGES.map((stage) => ({
+      stage,
+      count: rooms.filter(({ journeyStage }) => journeyStage === stage).length,
+    })),
+  };
+}
