@@ -7,6 +7,7 @@ import { LIMITS } from '@transom/domain/limits';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { guardRequests } from './access/guard.js';
+import { rememberSchoolFigures } from './dashboard/schoolFigures.js';
 import { FEATURES } from './features.js';
 import { answerError } from './http/errors.js';
 import { logSerializers } from './http/logging.js';
@@ -58,6 +59,7 @@ export async function buildServer(options) {
   });
   app.decorate('db', db);
   app.decorate('mailer', mailer);
+  app.decorate('figuresFor', rememberSchoolFigures(db));
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));

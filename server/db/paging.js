@@ -17,6 +17,8 @@ export const ORDER = {
 // Microseconds matter: a rounded key would skip or repeat rows at the edge of a page.
 const EXACT_TIME = `to_char(sort_key AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')`;
 
+const badCursor = () => invalid({ cursor: 'This cursor is not one that the list gave out.' });
+
 function afterCursor(cursor, { type, key, descending }) {
   try {
     const position = JSON.parse(Buffer.from(cursor, 'base64url').toString());
@@ -24,7 +26,7 @@ function afterCursor(cursor, { type, key, descending }) {
     return sql`WHERE (sort_key, id) ${raw(descending ? '<' : '>')}
       (${lastKey}::${raw(type)}, ${lastId}::uuid)`;
   } catch {
-    throw invalid({ cursor: 'This cursor is not one that the list gave out.' });
+    throw badCursor();
   }
 }
 
@@ -52,4 +54,11 @@ export async function readPage(db, query, order, { cursor, limit }) {
 export async function readListed(db, query, recordId) {
   const row = await db.row(sql`SELECT * FROM (${query}) listed WHERE id = ${recordId}`);
   return row && withoutPosition(row);
+}
+
+/** One page of a short list that is already in memory. */
+export function pageOfList(items, { cursor = '0', limit }) {
+  if (!/^\d+$/.test(cursor)) throw badCursor();
+  const end = Number(cursor) + limit;
+  return { items: items.slice(Number(cursor), end), next: end < items.length ? String(end) : null };
 }

@@ -5,6 +5,7 @@ const inThisEra = (value) => value >= '1900' && value < '2200';
 const OUTSIDE_THIS_ERA = { error: 'must be between the years 1900 and 2199' };
 
 export const id = z.guid({ error: 'must be a UUID' }).toLowerCase();
+export const ids = z.array(id).transform((given) => [...new Set(given)]);
 export const day = z.iso
   .date({ error: 'must be a date such as 2027-01-31' })
   .refine(inThisEra, OUTSIDE_THIS_ERA);

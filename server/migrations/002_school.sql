@@ -38,6 +38,7 @@ CREATE TABLE students (
   UNIQUE (id, environment_id),
   UNIQUE (environment_id, student_number)
 );
+CREATE INDEX ON students (environment_id, name, id);
 
 CREATE TABLE enrollments (
   environment_id text NOT NULL,

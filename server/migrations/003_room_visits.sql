@@ -116,6 +116,7 @@ CREATE TABLE attachments (
   author_id uuid NOT NULL,
   note_id uuid,
   observation_id uuid,
+  position integer,
   image bytea NOT NULL,
   thumbnail bytea NOT NULL,
   at timestamptz NOT NULL DEFAULT now(),
@@ -126,3 +127,4 @@ CREATE TABLE attachments (
 );
 CREATE INDEX ON attachments (note_id) WHERE note_id IS NOT NULL;
 CREATE INDEX ON attachments (observation_id) WHERE observation_id IS NOT NULL;
+CREATE INDEX ON attachments (environment_id, at) WHERE note_id IS NULL AND observation_id IS NULL;

@@ -71,8 +71,8 @@ CREATE TABLE recommendations (
   student_id uuid NOT NULL,
   author_id uuid NOT NULL,
   primary_functions text[] NOT NULL DEFAULT '{}',
-  -- json, not jsonb, keeps the coach's order of fields.
-  secondary_fields json NOT NULL DEFAULT '{}',
+  -- [label, text] pairs: a jsonb object would lose the coach's order.
+  secondary_fields jsonb NOT NULL DEFAULT '[]',
   preferred_reinforcer text NOT NULL DEFAULT '',
   strengths text NOT NULL DEFAULT '',
   areas_of_focus text NOT NULL DEFAULT '',

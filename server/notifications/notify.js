@@ -5,6 +5,8 @@ import { sql } from '../db/sql.js';
 // With the worker's back-off, the last try comes about a day after the first.
 const PUSH_ATTEMPTS = 14;
 
+export const PRINCIPALS = { roles: ['principal'] };
+
 /**
  * Adds a notification to the feeds of the active members named by `to` ({ roles, uids }), and a push
  * job for each of their phones, in the caller's transaction. The actor is never notified.

@@ -1,0 +1,16 @@
+import { LIMITS } from '@transom/domain/limits';
+import { day, id, text } from '../http/schemas.js';
+import { readRoutes, writeRoutes } from '../records/routes.js';
+import { createBody } from '../records/writes.js';
+import { ABSENCES, recordAbsence } from './absences.js';
+
+const absence = createBody({
+  studentId: id,
+  date: day,
+  note: text.max(LIMITS.paragraph).default(''),
+});
+
+export async function absenceRoutes(app) {
+  readRoutes(app, ABSENCES);
+  writeRoutes(app, [['POST /absences', 'teach', 'Record an absence', recordAbsence, absence]]);
+}

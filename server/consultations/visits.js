@@ -1,0 +1,30 @@
+import { wallClock } from '@transom/domain/calendar';
+import moment from 'moment';
+import { sql } from '../db/sql.js';
+import { PRINCIPALS } from '../notifications/notify.js';
+import { applyEdit, createOnce, withLockedRecord } from '../records/writes.js';
+import { lockChild, notifyAbout } from './cases.js';
+import { VISITS } from './collections.js';
+
+export const scheduleVisit = (db, viewer, visit) =>
+  createOnce(db, viewer, VISITS, visit, async (tx, insert) => {
+    const child = await lockChild(tx, viewer, visit.studentId);
+    await insert({ student_id: child.id, scheduled_at: visit.scheduledAt });
+    await tx.rows(sql`
+      UPDATE consultations SET coach_id = ${viewer.uid}
+      WHERE student_id = ${child.id} AND closed_at IS NULL AND coach_id IS NULL`);
+    const when = moment.utc(wallClock(visit.scheduledAt, viewer.timeZone));
+    await notifyAbout(tx, viewer, child, {
+      to: PRINCIPALS,
+      kind: 'visit',
+      body: `${viewer.name} scheduled a visit with ${child.name} for ${when.format('MMM D [at] h:mm A')}.`,
+    });
+  });
+
+export const updateVisit = (db, viewer, id, edit) =>
+  withLockedRecord(db, viewer, VISITS, id, (tx, stored) =>
+    applyEdit(tx, viewer, VISITS, stored, edit, ({ scheduledAt, status }) => ({
+      scheduled_at: scheduledAt,
+      status,
+    })),
+  );

@@ -1,0 +1,37 @@
+import { figureFor, reviewDateProblems } from '@transom/domain/focus';
+import { readProfile } from '../classrooms/profiles.js';
+import { selectFocuses } from '../classrooms/queries.js';
+import { sql } from '../db/sql.js';
+import { conflict, refuseProblems } from '../http/refusals.js';
+import { createOnce, withLockedRecord } from '../records/writes.js';
+
+const FOCUSES = { table: 'focuses', what: 'focus', select: selectFocuses };
+
+/** Pins one of the strategies that the room's profile offers, in place of its present focus. */
+export const setFocus = (db, viewer, focus) =>
+  createOnce(db, viewer, FOCUSES, focus, async (tx, insert) => {
+    const { classroomId, title, topic, reviewOn } = focus;
+    refuseProblems(reviewDateProblems(reviewOn, viewer.today));
+    await tx.rows(sql`SELECT FROM classrooms WHERE id = ${classroomId} FOR NO KEY UPDATE`);
+    const profile = await readProfile(tx, viewer, classroomId);
+    const offered = [profile, ...profile.skillScores].flatMap(({ strategies }) => strategies);
+    const chosen = offered.find((one) => one.title === title && (!topic || one.topic === topic));
+    if (!chosen) throw conflict('This strategy is not among those for the room’s latest results.');
+
+    // Without the children, so that erasing one leaves nothing here.
+    const { studentIds, ...strategy } = chosen;
+    const baseline = figureFor(strategy, profile);
+    await tx.rows(sql`
+      UPDATE focuses SET ended_at = now() WHERE classroom_id = ${classroomId} AND ended_at IS NULL`);
+    await insert({
+      classroom_id: classroomId,
+      strategy: JSON.stringify(strategy),
+      baseline: baseline && JSON.stringify(baseline),
+      review_on: reviewOn,
+    });
+  });
+
+export const endFocus = (db, viewer, id) =>
+  withLockedRecord(db, viewer, FOCUSES, id, (tx) =>
+    tx.rows(sql`UPDATE focuses SET ended_at = now() WHERE id = ${id} AND ended_at IS NULL`),
+  );
