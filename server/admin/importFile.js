@@ -28,6 +28,7 @@ export async function importFile(db, options) {
   async function apply(tx, environment) {
     const { columns } = table;
     const run = new ImportRun({ tx, environment, columns, problems, options, onProgress });
+    for (const name of table.otherSheets) run.note('Sheets that were not read', name);
     const school = await kind.load(tx, environment);
     const readDate = dateReader(datesIn(table), { dateOrder, timeZone: environment.timeZone });
     const rows = readRows(table, { ...school, environment, readDate }, run);

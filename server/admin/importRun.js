@@ -111,7 +111,12 @@ export class ImportRun {
         SELECT ${columns} FROM jsonb_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(batch)})
         ON CONFLICT (${raw(matchedBy)}) DO UPDATE SET ${updates}`);
       done += batch.length;
-      this.onProgress({ step: 'Written', done, total: records.length });
+      this.onProgress({
+        step: 'Written',
+        done,
+        total: records.length,
+        what: table.replaceAll('_', ' '),
+      });
     }
   }
 }

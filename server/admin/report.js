@@ -1,3 +1,4 @@
+import { countedChildren, listed } from '@transom/domain/text';
 import { quoted } from './refusal.js';
 
 const LINES_PER_NOTE = 50;
@@ -23,6 +24,32 @@ export function describeImport({ kind, dryRun, added, changed, unchanged, ignore
 }
 
 /** Short files print nothing. Progress goes to standard error, apart from the report. */
-export function printProgress({ step, done, total }) {
-  if (done % ROWS_PER_PROGRESS_LINE === 0) console.error(`${step} ${done} of ${total} rows…`);
+export function printProgress({ step, done, total, what }) {
+  if (done % ROWS_PER_PROGRESS_LINE === 0) console.error(`${step} ${done} of ${total} ${what}…`);
 }
+
+export const describeEnvironment = ({ id, schoolName, year, yearStartsOn }) =>
+  `Added ${id}: ${schoolName}, in the year ${year}, which starts on ${yearStartsOn}.\n` +
+  'Next, import its staff, classrooms, periods, students and results, in that order.';
+
+export function describeNewYear({ year, startsOn, lastYear, endedEnrollments, dryRun }) {
+  const ending = `the ${lastYear} rooms of ${countedChildren(endedEnrollments)}`;
+  return dryRun
+    ? `Dry run: ${year} would start on ${startsOn} and end ${ending}. Nothing was stored.`
+    : `The year is now ${year}. It starts on ${startsOn}, which ends ${ending}.\n` +
+        'Next, import the new year’s classrooms, periods and students.';
+}
+
+export function describeErasure({ studentNumber, mentions }) {
+  const erased = `Erased ${studentNumber} and every record about them.`;
+  if (mentions.length === 0) return erased;
+  const places = listed(mentions.map(({ place, count }) => `${place} (${count})`));
+  return `${erased}\nStaff also typed the child’s name into records that are not about them, which were kept: ${places}.`;
+}
+
+export const describeMinVersion = ({ minVersion, iosUrl, androidUrl }) =>
+  [
+    `Apps older than ${minVersion} now ask for an update.`,
+    `iOS link: ${iosUrl ?? 'none yet (--ios-url)'}`,
+    `Android link: ${androidUrl ?? 'none yet (--android-url)'}`,
+  ].join('\n');

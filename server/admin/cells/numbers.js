@@ -22,4 +22,6 @@ export const wholeNumberFrom = (least, most) => (text) => {
   return new Unreadable(`${quoted(text)} is not a whole number from ${least} to ${most}.`);
 };
 
-export const score = numberFrom(0, 100);
+const outOfHundred = numberFrom(0, 100);
+
+export const score = (text) => outOfHundred(text.replace(/(?<=\d)\s?%$/, ''));

@@ -28,7 +28,10 @@ export function speller(known) {
 const atMost = (most, text) =>
   text.length > most ? new Unreadable(`${quoted(text)} is longer than ${most} characters.`) : text;
 
-export const phrase = (text) => atMost(LIMITS.phrase, oneLine(text));
+export const phrase = (text) =>
+  /^\p{P}+$/u.test(text)
+    ? new Unreadable(`${quoted(text)} says nothing. For no value, leave the cell blank.`)
+    : atMost(LIMITS.phrase, oneLine(text));
 
 export const paragraph = (text) => atMost(LIMITS.paragraph, text);
 

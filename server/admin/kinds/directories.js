@@ -14,8 +14,10 @@ function directory(records, nameOf, keyOf) {
   const lookalikes = new Map(records.map(nameOf).map((name) => [withoutZeros(name), name]));
   const find = (name) => byKey.get(keyOf(name));
 
+  const lookalike = (name) => lookalikes.get(withoutZeros(name));
+
   function lookalikeFault(name) {
-    const known = lookalikes.get(withoutZeros(name));
+    const known = lookalike(name);
     if (known === undefined || keyOf(known) === keyOf(name)) return undefined;
     const difference =
       fold(known) === fold(name)
@@ -33,7 +35,7 @@ function directory(records, nameOf, keyOf) {
     return fault ?? name;
   }
 
-  return { all: records, find, lookalikeFault, admit };
+  return { all: records, find, lookalike, lookalikeFault, admit };
 }
 
 export async function loadChildren(tx, environment) {

@@ -17,6 +17,7 @@ import {
   periodOf,
 } from './resultPeriods.js';
 import { families, loadSpellers, SCORE_COLUMN, scoreCells, scoreUpdater } from './resultScores.js';
+import { checkUnits } from './resultUnits.js';
 
 const OLDEST_NEURO_AGE_MONTHS = 300;
 
@@ -78,6 +79,7 @@ function notifyPrincipals({ tx, environment }, periods, counts) {
 }
 
 async function plan(run, rows, { children, periods, spellers }) {
+  checkUnits(run, rows);
   const storedByKey = await loadStored(run, rows);
   const scoresAfter = scoreUpdater(run.columns, spellers);
   const defaults = {

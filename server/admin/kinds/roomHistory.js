@@ -1,5 +1,3 @@
-import { addDays } from '@transom/domain/calendar';
-
 /**
  * Where one child is through one school year, kept as the days on which that changes. A late file
  * adds its day among the others, so the order in which dated files arrive does not matter.
@@ -42,7 +40,7 @@ export class RoomHistory {
 
   /** Leaving again without having come back corrects the day of leaving. */
   leave(day) {
-    this.#forgetIfLeaving(this.#lastStepBy(addDays(day, -1)));
+    this.#forgetIfLeaving(this.#lastStepBy(day));
     this.#steps.set(day, null);
   }
 

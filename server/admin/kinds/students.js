@@ -132,10 +132,10 @@ async function plan(run, rows, school) {
     const enrollments = changes.flatMap(({ child, stays }) =>
       stays.map((stay) => ({ environmentId: child.environmentId, studentId: child.id, ...stay })),
     );
+    await run.store('students', 'id', children);
     await run.tx.rows(
       sql`DELETE FROM enrollments WHERE student_id = ANY (${children.map(({ id }) => id)})`,
     );
-    await run.store('students', 'id', children);
     await run.store('enrollments', 'student_id, starts_on', enrollments);
   };
 }

@@ -12,14 +12,26 @@ import {
 const SEPARATORS = [',', ';', '\t'];
 const OPENING_CHARACTERS = 64 * 1024;
 
+const STRAY_QUOTE = 'a quotation mark is not closed, or stands in the middle of a cell.';
+const CUT_OFF = 'the file stops in the middle of this row. Save or copy it again.';
+
 // A spreadsheet would run such a cell as a formula, unless an apostrophe comes first.
 const FORMULA = /^'*[=+\-@]/;
 
-export const withoutFormulaGuard = (text) =>
-  text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
+// Some systems write ="0101" to keep the zero. After a space, quotation marks count as text.
+const WRAPPED = /^(?:=|\s+)"([^"]*)"\s*$/;
 
-export const writeCsv = (rows) =>
-  `${Papa.unparse(rows, { newline: '\n', escapeFormulae: FORMULA })}\n`;
+/** A cell without what was put around it for a spreadsheet's sake. */
+export function bareText(cell) {
+  const text = cell.replace(WRAPPED, '$1').trim();
+  return text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
+}
+
+export function writeCsv(rows) {
+  const text = Papa.unparse(rows, { newline: '\n', escapeFormulae: FORMULA });
+  // Without a byte-order mark, Excel shows José as JosÃ©.
+  return /\P{ASCII}/u.test(text) ? Papa.BYTE_ORDER_MARK + text : text;
+}
 
 function decode(bytes) {
   const refusal = new AdminRefusal(
@@ -49,17 +61,25 @@ function parseRows(text, delimiter) {
       if (number > SHEET_ROWS + 1) throw tooManyRows();
       if (rows.length > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
       if (cells.some((cell) => cell.trim())) {
-        rows.push({ number, cells, hasStrayQuote: errors.length > 0 });
+        rows.push({ number, cells, fault: errors.length > 0 ? STRAY_QUOTE : undefined });
       }
     },
   });
   return rows;
 }
 
-/** The separator is the one under which `fit(rows)` is best: a title or decimal commas mislead a guess. */
-export function readCsv(bytes, fit) {
+const onlyLastIsShort = (rows) =>
+  rows.length > 2 &&
+  rows.findIndex(({ cells }) => cells.length < rows[0].cells.length) === rows.length - 1;
+
+/** The separator is the one that gives the best header: a title or decimal commas mislead a guess. */
+export function readCsv(bytes, { headerIn }) {
   const text = decode(bytes).replace(/\r\n?/g, '\n');
   const opening = text.slice(0, OPENING_CHARACTERS);
-  const fits = SEPARATORS.map((separator) => fit(parseRows(opening, separator)));
-  return parseRows(text, SEPARATORS[fits.indexOf(Math.max(...fits))]);
+  const fits = SEPARATORS.map((separator) => headerIn(parseRows(opening, separator)).fit);
+  const rows = parseRows(text, SEPARATORS[fits.indexOf(Math.max(...fits))]);
+  if (!text.endsWith('\n') && onlyLastIsShort(rows.slice(headerIn(rows).position))) {
+    rows.at(-1).fault ??= CUT_OFF;
+  }
+  return { rows };
 }

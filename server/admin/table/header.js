@@ -57,21 +57,25 @@ export const columnNames = ({ columns, families = {} }) => [
   ...Object.keys(families).map((family) => `${family}: X`),
 ];
 
-/** The row near the top that names the most columns, and how many it names. */
-export function findHeader(rows, match) {
-  const fits = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => {
-    const names = cells.map((cell) => cell && match(oneLine(cell))?.name);
-    return new Set(names.filter(Boolean)).size;
-  });
-  const fit = Math.max(0, ...fits);
-  return { position: fits.indexOf(fit), fit };
-}
-
-export function missingColumns(kind, names) {
+function missingColumns(kind, names) {
   const has = (name) => names.includes(name);
   return Object.entries(kind.columns)
     .filter(([name, { required, orElse }]) => required && !has(name) && !orElse?.every(has))
     .map(([name]) => name);
+}
+
+/** The first row that names every required column, or else the nearest. `fit` is how many it names. */
+export function findHeader(rows, kind, match) {
+  let nearest = { position: 0, fit: 0, isComplete: false };
+  for (const [position, { cells }] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
+    const matches = cells.map((cell) => cell && match(oneLine(cell))?.name);
+    const names = [...new Set(matches.filter(Boolean))];
+    const isComplete = missingColumns(kind, names).length === 0;
+    if (isComplete || names.length > nearest.fit)
+      nearest = { position, fit: names.length, isComplete };
+    if (isComplete) break;
+  }
+  return nearest;
 }
 
 /** The columns to read, each with its place in the row. */

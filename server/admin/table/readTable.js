@@ -23,6 +23,8 @@ async function readBytes(file) {
   return bytes;
 }
 
+const isZip = (bytes) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+
 function ignoredHeadings(header, columns, rows) {
   const read = new Set(columns.map((column) => column.index));
   return header.cells.map(oneLine).flatMap((heading, index) => {
@@ -34,18 +36,22 @@ function ignoredHeadings(header, columns, rows) {
 }
 
 /** A CSV or .xlsx file as the kind's columns and the rows of text under them. */
-export async function readTable(file, { kind, chosen, problems }) {
+export async function readTable(file, { kind, chosen, sheet, problems }) {
   const match = columnMatcher(kind, chosen);
+  const headerIn = (rows) => findHeader(rows, kind, match);
   const bytes = await readBytes(file);
-  const allRows = readCsv(bytes, (rows) => findHeader(rows, match).fit);
+  // The workbook libraries are loaded only for a workbook, to keep the command quick.
+  const read = isZip(bytes) ? (await import('./workbook.js')).readWorkbook : readCsv;
+  const { rows: allRows, otherSheets = [] } = await read(bytes, { wanted: sheet, headerIn });
   if (allRows.length === 0) throw new AdminRefusal('The file is empty.');
 
-  const { position } = findHeader(allRows, match);
+  const { position } = headerIn(allRows);
   const header = allRows[position];
   const rows = allRows.slice(position + 1);
   if (rows.length > LIMITS.importRows) throw tooManyRows();
 
+  if (header.fault) problems.add({ row: header.number, cause: header.fault });
   const columns = readHeader(header, { kind, match, chosen, problems });
   problems.refuseIfAny();
-  return { header, columns, rows, ignored: ignoredHeadings(header, columns, rows) };
+  return { header, columns, rows, otherSheets, ignored: ignoredHeadings(header, columns, rows) };
 }
