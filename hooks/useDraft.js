@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '@/contexts/ServicesContext';
+import { useViewer } from '@/contexts/ViewerContext';
+import { toast } from '@/utils/toast';
+
+export const STORAGE_FULL = 'This phone’s storage is full, so this could not be saved on it.';
+
+/** The values of a form's saved draft, if it has one. */
+export function useSavedDraft(name) {
+  const key = `${useViewer().scope}/${name}`;
+  return useStore(useServices().drafts.store, (drafts) => drafts[key]?.values);
+}
+
+/**
+ * A form's values, saved at every change. `check` is the domain's rule for them; its problems show
+ * once `submit` has been tried. A new record gets its id with the first change.
+ */
+export function useDraft(name, initial, check) {
+  const { drafts } = useServices();
+  const { scope, uid } = useViewer();
+  const key = `${scope}/${name}`;
+  const saved = useSavedDraft(name);
+  const [tried, setTried] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [unsaved, setUnsaved] = useState(false);
+  const values = { ...initial, ...saved };
+
+  /** Takes the changed values, or a function from the latest values to them. */
+  async function change(changes) {
+    const latest = { id: randomUUID(), ...initial, ...drafts.get(key)?.values };
+    const next = { ...latest, ...(typeof changes === 'function' ? changes(latest) : changes) };
+    const failed = await drafts.put(key, { key, uid, values: next }).then(
+      () => false,
+      () => true,
+    );
+    if (failed && !unsaved) toast.problem(STORAGE_FULL);
+    setUnsaved(failed);
+  }
+
+  function discard() {
+    setTried(false);
+    return drafts.remove(key);
+  }
+
+  /** Runs `save(values)` if they pass the check, and otherwise `onProblem(firstWrongField)`. */
+  async function submit(save, onProblem) {
+    const problems = check(values);
+    setTried(true);
+    if (problems) return onProblem?.(Object.keys(problems)[0]);
+    setBusy(true);
+    await save(values);
+    return setBusy(false);
+  }
+
+  return {
+    values,
+    problems: (tried && check(values)) || {},
+    changed: Boolean(saved),
+    isSaved: Boolean(saved) && !unsaved,
+    busy,
+    change,
+    discard,
+    submit,
+  };
+}

@@ -1,0 +1,16 @@
+import { ROUTES } from '@/config/routes';
+import { createSavedRecords } from './savedRecords';
+
+/** The server's minimum app version. Offline, the last one known holds. */
+export function createMinimumVersion({ storage, request }) {
+  const saved = createSavedRecords(
+    storage,
+    'transom.config.',
+    ({ minVersion }) => typeof minVersion === 'string',
+  );
+  return {
+    store: saved.store,
+    load: saved.load,
+    check: async () => saved.put('current', await request(ROUTES.config)),
+  };
+}

@@ -1,0 +1,82 @@
+import { ROUTES } from '@/config/routes';
+import { createSavedRecords } from './savedRecords';
+
+const CURRENT = 'current';
+
+/** Names one user in one environment. Cached reads and drafts are kept under it. */
+export const scopeOf = (signedIn) =>
+  signedIn && `${signedIn.profile.uid}/${signedIn.environmentId}`;
+
+function environmentFor({ environmentIds }, wanted) {
+  if (environmentIds.includes(wanted)) return wanted;
+  return environmentIds.length === 1 ? environmentIds[0] : null;
+}
+
+const isWhole = ({ token, profile }) =>
+  token &&
+  profile?.uid &&
+  Array.isArray(profile.environments) &&
+  Array.isArray(profile.environmentIds);
+
+/** Who is signed in, and where. `onLeave` runs whenever what was read must be forgotten. */
+export function createSession({ storage, request, onLeave }) {
+  const saved = createSavedRecords(storage, 'transom.session.', isWhole);
+  // Tokens signed out of without a connection, which the server has yet to hear about.
+  const ended = createSavedRecords(storage, 'transom.ended.', ({ token }) => token);
+  const current = () => saved.get(CURRENT) ?? null;
+
+  function become(next) {
+    const leaving = current() && scopeOf(current()) !== scopeOf(next);
+    const stored = next ? saved.put(CURRENT, next) : saved.remove(CURRENT);
+    return Promise.all([stored, leaving && onLeave()]);
+  }
+
+  async function revokeEnded() {
+    for (const { token } of ended.all()) {
+      const failure = await request(ROUTES.signOut, { method: 'POST', token }).then(
+        () => null,
+        (error) => error,
+      );
+      if (!failure || failure.status === 401) await ended.remove(token);
+    }
+  }
+
+  return {
+    store: saved.store,
+    current,
+    revokeEnded,
+    scope: () => scopeOf(current()),
+    load: () => Promise.all([saved.load(), ended.load()]),
+    requestCode: (email) => request(ROUTES.requestCode, { method: 'POST', body: { email } }),
+
+    async verifyCode(email, code) {
+      const { token, profile } = await request(ROUTES.verifyCode, {
+        method: 'POST',
+        body: { email, code },
+      });
+      await become({ token, profile, environmentId: environmentFor(profile) });
+    },
+
+    chooseEnvironment: (environmentId) => become({ ...current(), environmentId }),
+
+    /** Picks up a changed role, or a school added or taken away. */
+    async refreshProfile() {
+      const token = current()?.token;
+      const profile = token && (await request(ROUTES.me, { token }));
+      if (!profile || current()?.token !== token) return;
+      await become({
+        token,
+        profile,
+        environmentId: environmentFor(profile, current().environmentId),
+      });
+    },
+
+    expire: (token) => current()?.token === token && become(null),
+
+    async signOut() {
+      const { token } = current();
+      await Promise.allSettled([ended.put(token, { token }), become(null)]);
+      await revokeEnded();
+    },
+  };
+}

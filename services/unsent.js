@@ -1,0 +1,26 @@
+/** Each record with unsent changes, as it will be once they are sent. `unsent` is the item to show. */
+export function unsentRecords(items) {
+  const records = new Map();
+  for (const item of items) {
+    const earlier = records.get(item.recordId);
+    records.set(item.recordId, {
+      ...earlier,
+      ...item.preview,
+      id: item.recordId,
+      isNew: earlier?.isNew ?? item.action === 'create',
+      removed: item.action === 'remove' && !item.refusal,
+      unsent: earlier?.unsent.refusal ? earlier.unsent : item,
+    });
+  }
+  return [...records.values()];
+}
+
+/** A list from the server with unsent changes laid over it. `added` are the records it lacks. */
+export function layOver(records, unsent) {
+  const changed = (record) => ({ ...record, ...unsent.find(({ id }) => id === record.id) });
+  const isKept = ({ removed }) => !removed;
+  return {
+    known: unsent.length ? records.map(changed).filter(isKept) : records,
+    added: unsent.filter((one) => isKept(one) && !records.some(({ id }) => id === one.id)),
+  };
+}
