@@ -10,7 +10,7 @@ export function periodState({ end, extended, reopened }, today) {
   return extended ? 'extended' : 'open';
 }
 
-export const acceptsResultOn = ({ start, end, reopened }, date) =>
+export const acceptsResultOn = ({ start, end, reopened = false }, date) =>
   date >= start && (date <= end || reopened);
 
 /** The latest period that has started. `periods` are in date order. */

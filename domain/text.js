@@ -1,6 +1,7 @@
 const collator = new Intl.Collator('en', { numeric: true });
 
-export const compareText = (a, b) => collator.compare(a, b);
+/** Only equal texts tie, so no order rests on the order of rows. The collator ties 1 with 01. */
+export const compareText = (a, b) => collator.compare(a, b) || (a > b) - (a < b);
 
 // These letters have no separate accent to drop.
 const PLAIN_LETTERS = { ł: 'l', đ: 'd', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };

@@ -26,7 +26,9 @@ export function ageWhenAssessed(child) {
 export function weeklyActivities(find, efScores, today) {
   const week = daysBetween(A_MONDAY, mondayOf(today)) / 7;
   const chosen = [];
-  for (let slot = 0; slot < ACTIVITIES_PER_WEEK && efScores.length > 0; slot += 1) {
+  // A domain that has run out of activities passes its turn to the next.
+  const slots = ACTIVITIES_PER_WEEK * efScores.length;
+  for (let slot = 0; slot < slots && chosen.length < ACTIVITIES_PER_WEEK; slot += 1) {
     const { domain, score } = efScores[slot % efScores.length];
     const entries = find(domain, ({ band }) => band === bandOf(score));
     const fresh = entries

@@ -25,11 +25,14 @@ export function defaultComparison(children, periods) {
 
 /** The default comparison with the principal's choice of period ids laid over it. */
 export function chosenComparison(standard, periods, choice) {
-  if (!choice.from && !choice.to) return standard;
+  if (standard.to === null || (!choice.from && !choice.to)) return standard;
   const indexOf = (id) => periods.findIndex((period) => period.id === id);
-  const from = choice.from ? indexOf(choice.from) : (standard.from ?? standard.to);
+  const baseline = standard.from ?? standard.to;
+  const from = choice.from ? indexOf(choice.from) : baseline;
   const to = choice.to ? indexOf(choice.to) : Math.max(standard.to, from);
-  return { from: from !== null && from < to ? from : null, to };
+  if (from < to) return { from, to };
+  // One period alone is shown as the baseline, which only the first that counts can be.
+  return to === baseline ? { from: null, to } : standard;
 }
 
 /** Children with the score in both periods, both taken in this room. */
