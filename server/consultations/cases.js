@@ -34,7 +34,8 @@ export async function settleRequest(tx, viewer, child, { state, declineReason = 
     WHERE student_id = ${child.id} AND state = 'pending' RETURNING id, author_id`);
   if (!request) return;
   const targetPath = `/requests/${request.id}`;
-  await recordChange(tx, viewer, targetPath, { fields: ['state'], studentId: child.id });
+  const fields = declineReason ? ['state', 'declineReason'] : ['state'];
+  await recordChange(tx, viewer, targetPath, { fields, studentId: child.id });
   await notifyAbout(tx, viewer, child, {
     to: { uids: [request.authorId], roles },
     kind: state === 'approved' ? 'approval' : 'decline',
@@ -77,9 +78,12 @@ export const closeConsultation = (db, viewer, studentId) =>
     if (child.consultationStatus !== 'enrolled') throw conflict(`${child.name} is not enrolled.`);
     await tx.rows(sql`
       UPDATE consultations SET closed_at = now() WHERE student_id = ${studentId} AND closed_at IS NULL`);
-    await tx.rows(sql`
+    const cancelled = await tx.rows(sql`
       UPDATE visits SET status = 'cancelled', version = version + 1
-      WHERE student_id = ${studentId} AND status = 'scheduled' AND scheduled_at > now()`);
+      WHERE student_id = ${studentId} AND status = 'scheduled' AND scheduled_at > now() RETURNING id`);
+    for (const { id } of cancelled) {
+      await recordChange(tx, viewer, `/visits/${id}`, { fields: ['status'], studentId });
+    }
     await setStatus(tx, viewer, child, 'closed');
     return readRecord(tx, viewer, STUDENTS, studentId);
   });

@@ -3,6 +3,7 @@ import { COACH_ROLES } from '@transom/domain/roles';
 import { sql } from '../db/sql.js';
 import { conflict, refuseProblems } from '../http/refusals.js';
 import { PRINCIPALS } from '../notifications/notify.js';
+import { recordChange } from '../records/changes.js';
 import { readRecord } from '../records/reads.js';
 import { createOnce } from '../records/writes.js';
 import {
@@ -60,6 +61,10 @@ export const declineRequest = (db, viewer, id, { reason }) =>
 export const remindPrincipals = (db, viewer, id) =>
   whilePending(db, viewer, id, async (tx, child) => {
     await tx.rows(sql`UPDATE requests SET reminder_at = now() WHERE id = ${id}`);
+    await recordChange(tx, viewer, `/requests/${id}`, {
+      fields: ['reminderAt'],
+      studentId: child.id,
+    });
     await notifyAbout(tx, viewer, child, {
       to: PRINCIPALS,
       kind: 'reminder',

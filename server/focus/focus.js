@@ -3,9 +3,20 @@ import { readProfile } from '../classrooms/profiles.js';
 import { selectFocuses } from '../classrooms/queries.js';
 import { sql } from '../db/sql.js';
 import { conflict, refuseProblems } from '../http/refusals.js';
+import { recordChange } from '../records/changes.js';
 import { createOnce, withLockedRecord } from '../records/writes.js';
 
-const FOCUSES = { table: 'focuses', what: 'focus', select: selectFocuses };
+export const FOCUSES = { table: 'focuses', what: 'focus', select: selectFocuses };
+
+// now() is when the transaction began, which may be before the focus it waited for and replaces.
+const THIS_INSTANT = sql`clock_timestamp()`;
+
+async function endPresentFocus(tx, viewer, classroomId) {
+  const ended = await tx.row(sql`
+    UPDATE focuses SET ended_at = ${THIS_INSTANT}
+    WHERE classroom_id = ${classroomId} AND ended_at IS NULL RETURNING id`);
+  if (ended) await recordChange(tx, viewer, `/focuses/${ended.id}`, { fields: ['endedOn'] });
+}
 
 /** Pins one of the strategies that the room's profile offers, in place of its present focus. */
 export const setFocus = (db, viewer, focus) =>
@@ -21,17 +32,17 @@ export const setFocus = (db, viewer, focus) =>
     // Without the children, so that erasing one leaves nothing here.
     const { studentIds, ...strategy } = chosen;
     const baseline = figureFor(strategy, profile);
-    await tx.rows(sql`
-      UPDATE focuses SET ended_at = now() WHERE classroom_id = ${classroomId} AND ended_at IS NULL`);
+    await endPresentFocus(tx, viewer, classroomId);
     await insert({
       classroom_id: classroomId,
       strategy: JSON.stringify(strategy),
       baseline: baseline && JSON.stringify(baseline),
       review_on: reviewOn,
+      started_at: THIS_INSTANT,
     });
   });
 
 export const endFocus = (db, viewer, id) =>
-  withLockedRecord(db, viewer, FOCUSES, id, (tx) =>
-    tx.rows(sql`UPDATE focuses SET ended_at = now() WHERE id = ${id} AND ended_at IS NULL`),
-  );
+  withLockedRecord(db, viewer, FOCUSES, id, async (tx, { classroomId, endedOn }) => {
+    if (!endedOn) await endPresentFocus(tx, viewer, classroomId);
+  });

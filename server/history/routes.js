@@ -3,6 +3,7 @@ import { requireLinks } from '../access/records.js';
 import { REQUESTS, VISITS } from '../consultations/collections.js';
 import { ORDER, readPage } from '../db/paging.js';
 import { isoTime, sql } from '../db/sql.js';
+import { FOCUSES } from '../focus/focus.js';
 import { listQuery, route } from '../http/schemas.js';
 import { INCIDENTS } from '../incidents/incidents.js';
 import { NOTES } from '../notes/collection.js';
@@ -21,6 +22,7 @@ const WITH_HISTORY = [
   REQUESTS,
   VISITS,
   STUDENTS,
+  FOCUSES,
 ];
 const TABLES = ['periods', ...WITH_HISTORY.map(({ table }) => table)];
 
