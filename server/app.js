@@ -41,12 +41,23 @@ async function api(app, { rateLimitPerMinute }) {
   for (const feature of FEATURES) await app.register(feature);
 }
 
-/** Many clients label every POST as JSON, an action with no body included. */
-function acceptEmptyJson(app) {
+/** No body reads as an empty one, so that a refusal names the missing field. */
+function acceptEmptyBodies(app) {
+  app.addHook('preValidation', async (request) => void (request.body ??= {}));
+  // Many clients label every POST as JSON, an action with no body included.
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parse(request, body, done),
   );
+}
+
+/** A connection kept alive after its last answer would hold up the shutdown for over a minute. */
+function hangUpWhenClosing(app) {
+  let closing = false;
+  app.addHook('preClose', async () => void (closing = true));
+  app.addHook('onSend', async (request, reply) => {
+    if (closing) reply.header('Connection', 'close');
+  });
 }
 
 export async function buildServer(options) {
@@ -63,7 +74,8 @@ export async function buildServer(options) {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
+  hangUpWhenClosing(app);
 
   await app.register(helmet, SECURITY_HEADERS);
   // Any origin may call: a session is a bearer token, which browsers never attach by themselves.

@@ -9,17 +9,22 @@ export function guardRequests(app) {
   app.decorateRequest('viewer', null);
 
   app.addHook('onRequest', async (request) => {
-    const { permission } = request.routeOptions.config;
-    if (permission === ANYONE) return;
+    const { routeOptions, headers } = request;
+    const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+    if (!token || routeOptions.config.permission === ANYONE) return;
+    request.viewer = await findSession(app.db, token, headers['x-environment']);
+  });
 
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const environmentId = request.headers['x-environment'];
-    const viewer = token && (await findSession(app.db, token, environmentId));
+  // After the rate limit, so that it counts refused requests too, and before any body is read.
+  app.addHook('preParsing', async ({ routeOptions, headers, viewer }) => {
+    const { permission } = routeOptions.config;
+    if (permission === ANYONE) return;
     if (!viewer) throw unauthorized('Your session has ended. Sign in again.');
-    request.viewer = viewer;
     if (permission === OWN_ACCOUNT) return;
 
-    if (!environmentId) throw invalid({ environment: 'Name the school in X-Environment.' });
+    if (!headers['x-environment']) {
+      throw invalid({ environment: 'Name the school in X-Environment.' });
+    }
     if (!viewer.environmentId) throw forbidden('You don’t have access to this school.');
     if (!PERMISSIONS[permission]?.includes(viewer.role)) {
       throw forbidden('Your role doesn’t allow this.');

@@ -25,11 +25,14 @@ export function requireAuthor(viewer, authorUid, what) {
   if (authorUid !== viewer.uid) throw forbidden(`Only its author can change this ${what}.`);
 }
 
+const THREADS = `(
+  SELECT id, environment_id FROM walkthroughs UNION ALL SELECT id, environment_id FROM observations)`;
+
 const LINKS = {
   classroomId: { table: 'classrooms', what: 'classroom' },
   studentId: { table: 'students', what: 'child' },
   periodId: { table: 'periods', what: 'period' },
-  walkthroughId: { table: 'walkthroughs', what: 'walkthrough' },
+  parentId: { table: THREADS, what: 'walkthrough or observation' },
   observationId: { table: 'observations', what: 'observation' },
 };
 

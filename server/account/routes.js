@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { ANYONE, OWN_ACCOUNT } from '../access/permissions.js';
-import { ORDER, readPage } from '../db/paging.js';
-import { listQuery, route, text } from '../http/schemas.js';
+import { ORDER, pageOfList, readPage } from '../db/paging.js';
+import { filledTextUpTo, listQuery, route, textUpTo } from '../http/schemas.js';
 import { codeMessage } from './mail.js';
 import { readUserProfile, selectColleagues } from './queries.js';
 import { endSession, savePushToken, startSession } from './sessions.js';
 import { issueCode, redeemCode } from './signInCodes.js';
 
-const email = text.toLowerCase().max(254).regex(z.regexes.email, 'must be an email address');
+const email = textUpTo(254).toLowerCase().regex(z.regexes.email, 'must be an email address');
 const codeRequest = z.object({ email });
-const codeAnswer = z.object({ email, code: text.max(20) });
-const pushToken = z.object({ token: text.min(1).max(600), platform: z.enum(['ios', 'android']) });
+const codeAnswer = z.object({ email, code: textUpTo(20) });
+const pushToken = z.object({ token: filledTextUpTo(600), platform: z.enum(['ios', 'android']) });
 
 export async function accountRoutes(app) {
   const { db, mailer } = app;
@@ -59,10 +59,12 @@ export async function accountRoutes(app) {
     },
   );
 
-  app.get('/environments', route(OWN_ACCOUNT, 'The user’s environments'), async ({ viewer }) => {
-    const { environments } = await readUserProfile(db, viewer);
-    return { items: environments, next: null };
-  });
+  app.get(
+    '/environments',
+    route(OWN_ACCOUNT, 'The user’s environments', { querystring: listQuery() }),
+    async ({ viewer, query }) =>
+      pageOfList((await readUserProfile(db, viewer)).environments, query),
+  );
 
   app.get(
     '/colleagues',

@@ -41,8 +41,8 @@ export function openDatabase(connectionString, { onError = () => {} } = {}) {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Compiling a plan takes longer than running any statement here.
-    options: '-c jit=off',
+    // Compiling a plan takes longer than running any statement here. Dates are read as ISO text.
+    options: '-c jit=off -c datestyle=ISO',
   });
   // Without both listeners, a database restart would end the process.
   pool.on('error', () => {});

@@ -3,7 +3,9 @@ import { invalid } from '../http/refusals.js';
 import { day, id, text } from '../http/schemas.js';
 import { empty, raw, sql } from './sql.js';
 
-const exactTime = z.iso.datetime().refine((value) => day.safeParse(value.slice(0, 10)).success);
+const exactTime = z.iso
+  .datetime({ precision: 6 })
+  .refine((value) => day.safeParse(value.slice(0, 10)).success);
 
 /** How a list is ordered: by its `sort_key` column, then by id. */
 export const ORDER = {

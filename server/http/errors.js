@@ -1,8 +1,11 @@
 import { LIMITS } from '@transom/domain/limits';
-import { invalid, Refusal, tooLarge } from './refusals.js';
+import { invalid, notFound, Refusal, tooLarge } from './refusals.js';
 
 const UNREADABLE = 'The request could not be read. Send JSON with Content-Type: application/json.';
-const DATABASE_AWAY = /^(08|53|57P|ECONN|EPIPE|ENOENT|ETIMEDOUT|ENOTFOUND)/;
+const FOREIGN_KEY_VIOLATION = '23503';
+// PostgreSQL's codes for: no connection, read-only, login refused, gone, full, closed, stopping.
+const DATABASE_AWAY = /^(08|25006|28|3D|53|55000|57P)/;
+const NETWORK_AWAY = /^E(CONN|PIPE|NOENT|TIMEDOUT|NOTFOUND|AI_AGAIN|HOST|NET)/;
 const CONNECTION_LOST = /connection terminated|not queryable|timeout exceeded when trying/i;
 
 function schemaProblems({ validation, validationContext }) {
@@ -20,7 +23,13 @@ function asRefusal(error) {
     return tooLarge(`A request can hold at most ${LIMITS.jsonBytes / 1024} kB.`);
   }
   if (error.statusCode < 500) return new Refusal(422, 'invalid', UNREADABLE);
-  if (DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message)) {
+  // Links are checked first, so this one was erased while the request was under way.
+  if (error.code === FOREIGN_KEY_VIOLATION) return notFound('record');
+  if (
+    DATABASE_AWAY.test(error.code) ||
+    NETWORK_AWAY.test(error.code) ||
+    CONNECTION_LOST.test(error.message)
+  ) {
     return new Refusal(503, 'unavailable', 'The server can’t reach its database. Try again soon.');
   }
   return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again.');

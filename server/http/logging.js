@@ -10,7 +10,8 @@ export const logSerializers = {
     responseCode: error.responseCode,
     constraint: error.constraint,
     stack: error.stack
-      ?.split('\n')
+      ?.replace(error.message, '')
+      .split('\n')
       .filter((line) => /^ +at .*:\d+:\d+\)?$/.test(line))
       .join('\n'),
   }),

@@ -22,12 +22,22 @@ export const text = z
     error: 'holds a character that can’t be stored',
   });
 
+/** Counted in characters, as the forms count them. */
+export const textUpTo = (most) =>
+  text
+    .refine((value) => [...value].length <= most, {
+      error: `can be at most ${most.toLocaleString('en')} characters`,
+    })
+    .meta({ maxLength: most });
+
+export const filledTextUpTo = (most) => textUpTo(most).min(1, 'can’t be empty');
+
 export const byId = z.object({ id });
 
 /** A list's query string: paging, plus the list's own filters, all optional. */
 export const listQuery = (filters = {}) =>
   z
-    .object({ cursor: text.max(1000), ...filters })
+    .object({ cursor: textUpTo(1000), ...filters })
     .partial()
     .extend({ limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(50) });
 

@@ -5,7 +5,7 @@ import { seesNote } from '../access/records.js';
 import { ORDER } from '../db/paging.js';
 import { empty, isoTime, matching, sql } from '../db/sql.js';
 import { forbidden } from '../http/refusals.js';
-import { id, text } from '../http/schemas.js';
+import { id, textUpTo } from '../http/schemas.js';
 import { attachmentIds } from '../photos/attachments.js';
 import { nameOf } from '../records/reads.js';
 
@@ -29,7 +29,7 @@ export const NOTES = {
     studentId: id,
     observationId: id,
     scope: z.enum(Object.keys(SCOPES)),
-    search: text.max(LIMITS.phrase),
+    search: textUpTo(LIMITS.phrase),
   },
   order: ORDER.newestFirst,
   // One note is read whether visible or not, because another user's private note is a 403.

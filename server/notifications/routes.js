@@ -24,11 +24,11 @@ const countUnread = (db, viewer) =>
 async function markRead(db, viewer, chosen) {
   await db.rows(sql`
     UPDATE notifications SET read = true
-    WHERE ${ownFeed(viewer)} AND NOT read ${chosen?.ids ? sql`AND id = ANY (${chosen.ids})` : empty}`);
+    WHERE ${ownFeed(viewer)} AND NOT read ${chosen.ids ? sql`AND id = ANY (${chosen.ids})` : empty}`);
   return countUnread(db, viewer);
 }
 
-const chosenIds = z.object({ ids: ids.optional() }).nullish();
+const chosenIds = z.object({ ids: ids.optional() });
 
 export async function notificationRoutes(app) {
   app.get(

@@ -1,12 +1,12 @@
 import { LIMITS } from '@transom/domain/limits';
 import { z } from 'zod';
-import { id, text } from '../http/schemas.js';
+import { filledTextUpTo, id, textUpTo } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody, editBody } from '../records/writes.js';
 import { draftRecommendation, editDraft, RECOMMENDATIONS, shareDraft } from './recommendations.js';
 
-const label = text.min(1).max(LIMITS.phrase);
-const paragraph = text.max(LIMITS.paragraph);
+const label = filledTextUpTo(LIMITS.phrase);
+const paragraph = textUpTo(LIMITS.paragraph);
 const fields = {
   primaryFunctions: z.array(label).max(20),
   secondaryFields: z.record(label, paragraph),
