@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, mock, test } from 'node:test';
 import { JOURNEY_STAGES, PROGRAM_MODELS } from '@transom/domain/classrooms';
+import { loadSampleActivity } from '../../dev/samples/activity/index.js';
 import { loadGeneratedSchool } from '../../dev/samples/generatedSchool.js';
 import { loadSamples, SAMPLE_ENVIRONMENT_IDS } from '../../dev/samples/loadSamples.js';
 import { SAMPLE_LOGINS } from '../../dev/samples/logins.js';
@@ -20,7 +21,9 @@ const namesOf = (children) => children.map((child) => child.displayName);
 
 for (const [occasion, now] of Object.entries(TODAYS)) {
   describe(`the sample schools, loaded on ${occasion}`, () => {
-    let server, profiles, rooms;
+    let server, principal, profiles, rooms;
+
+    const list = async (path, reader = principal) => (await reader.get(path)).items;
 
     const roomsOf = async (environmentId) =>
       (await (await server.as('principal@example.org', environmentId)).get('/classrooms')).items;
@@ -29,7 +32,8 @@ for (const [occasion, now] of Object.entries(TODAYS)) {
       mock.timers.enable({ apis: ['Date'], now: Date.parse(now) });
       server = await startTestServer();
       await loadSamples(server.db);
-      const principal = await server.as('principal@example.org', RIVERBEND);
+      await loadSampleActivity(server.app);
+      principal = await server.as('principal@example.org', RIVERBEND);
       profiles = await Promise.all(
         (await roomsOf(RIVERBEND)).map(({ id }) => principal.get(`/classrooms/${id}/profile`)),
       );
@@ -135,6 +139,64 @@ for (const [occasion, now] of Object.entries(TODAYS)) {
       const { count } = await server.db.row(sql`
         SELECT count(DISTINCT student_id) FROM bom_reports WHERE environment_id = ${RIVERBEND}`);
       assert.ok(count >= 45 && count <= 65, `${count} of 220`);
+    });
+
+    test('walkthroughs give every level, one overdue room and one never walked', async () => {
+      const levels = ['Cedar', 'Maple', 'Juniper'].map((name) => rooms[name].foi.level);
+      assert.deepEqual(levels, ['Low', 'Moderate', 'High']);
+      const { classrooms } = await principal.get('/dashboard');
+      const due = classrooms.filter(
+        ({ enrolled, reasons }) => enrolled && reasons.some(({ kind }) => kind === 'walkthrough'),
+      );
+      const walked = Object.fromEntries(due.map((room) => [room.name, Boolean(room.walkedOn)]));
+      assert.deepEqual(walked, { Aspen: false, Magnolia: true });
+    });
+
+    test('a question with choices is answered with one of them', async () => {
+      const asked = (await list('/walkthroughs')).flatMap(({ partB }) => partB);
+      const chosen = asked.filter(({ choices, answer }) => choices.length > 0 && answer);
+      assert.ok(chosen.length > 40);
+      for (const { choices, answer } of chosen) assert.ok(choices.includes(answer), answer);
+    });
+
+    test('Cedar’s focus has a before and after, and Juniper’s has ended', async () => {
+      const { baseline, after, sightings } = rooms.Cedar.focus;
+      assert.deepEqual([baseline.value, after.value], [0, 1]);
+      assert.deepEqual(sightings, ['notYet', 'partly', 'seen']);
+      const { focuses } = await principal.get(`/classrooms/${rooms.Juniper.classroom.id}/details`);
+      assert.ok(focuses[0].startedOn < focuses[0].endedOn);
+    });
+
+    test('consultations stand at every step', async () => {
+      const [mateo, ben, ...others] = await list('/requests?state=pending');
+      assert.deepEqual([mateo.studentName, ben.classroomName, others], ['Mateo Ruiz', 'Cedar', []]);
+      assert.ok(mateo.reminderAt > mateo.at);
+      assert.equal(rooms.Maple.incidents.children[0].displayName, 'Mateo Ruiz');
+      assert.equal((await list('/requests?state=declined')).length, 1);
+      const enrolled = await list('/consultations');
+      assert.equal(enrolled.filter(({ nextVisitAt }) => nextVisitAt).length, 4);
+      const coach = await server.as('coach@example.org', RIVERBEND);
+      assert.equal((await list('/recommendations')).length, 1);
+      assert.equal((await list('/recommendations?state=draft', coach)).length, 1);
+    });
+
+    test('the principal has notes of every kind and a handful of unread notifications', async () => {
+      const notes = await list('/notes');
+      assert.equal(new Set(notes.map(({ visibility }) => visibility)).size, 3);
+      assert.equal(notes.flatMap(({ attachmentIds }) => attachmentIds).length, 2);
+      assert.equal((await principal.get('/notifications')).unread, 5);
+    });
+
+    test('staff wrote everything on past weekdays, in working hours', async () => {
+      const unbelievable = await server.db.rows(sql`
+        SELECT clock FROM (
+          SELECT environment_id, at FROM incidents
+          UNION SELECT environment_id, at FROM changes
+          UNION SELECT environment_id, at FROM notifications WHERE kind <> 'validation') written
+        JOIN environments e ON e.id = environment_id, timezone(time_zone, at) AS clock
+        WHERE clock >= ${rooms.Maple.today} OR extract(isodow FROM clock) > 5
+          OR extract(hour FROM clock) NOT BETWEEN 7 AND 16`);
+      assert.deepEqual(unbelievable, []);
     });
   });
 }

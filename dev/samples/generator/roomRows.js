@@ -1,6 +1,6 @@
 import { addDays, daysBetween } from '@transom/domain/calendar';
 
-const teacherEmail = (room, mailDomain) =>
+export const teacherEmail = (room, mailDomain = 'example.org') =>
   `${room.name.toLowerCase().replaceAll(' ', '-')}.teacher@${mailDomain}`;
 
 export const teacherRows = (rooms, mailDomain) =>

@@ -20,7 +20,7 @@ function generateChildren({ seed, rooms, featuredChildren = [] }, timeline) {
 
 /** A school's environment and its rows in import order. Only dates and ages depend on today. */
 export function generateSchool(school) {
-  const { id, name, schoolName, timeZone, seed, staff, rooms, mailDomain = 'example.org' } = school;
+  const { id, name, schoolName, timeZone, seed, staff, rooms, mailDomain } = school;
   const timeline = timelineIn(timeZone);
   const children = generateChildren(school, timeline);
   const leaderRows = staff.map(({ email, name, role }) => ({ email, name, role }));

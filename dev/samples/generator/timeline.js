@@ -20,7 +20,7 @@ export function timelineIn(timeZone) {
   };
 }
 
-const isWeekday = (day) => ![0, 6].includes(new Date(day).getUTCDay());
+export const isWeekday = (day) => ![0, 6].includes(new Date(day).getUTCDay());
 
 /** The period's weekdays that are already over. */
 export function schoolDaysSoFar({ start, end }, today) {
