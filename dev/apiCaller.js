@@ -2,14 +2,10 @@ import { startSession } from '@transom/server/account/sessions';
 import { sql } from '@transom/server/db/sql';
 
 /**
- * Calls a server built in this process as one member of staff. `send` returns the status and body;
+ * Calls a server built in this process with these headers. `send` returns the status and body;
  * `get`, `post`, `patch` and `delete` return the body and throw on a refusal.
  */
-export async function callerFor(app, email, environmentId) {
-  const { id: uid } = await app.db.row(sql`SELECT id FROM users WHERE email = ${email}`);
-  const token = await startSession(app.db, uid);
-  const headers = { authorization: `Bearer ${token}`, 'x-environment': environmentId };
-
+export function callerWith(app, headers) {
   async function send(method, url, payload) {
     const reply = await app.inject({ method, url, payload, headers });
     const isJson = reply.headers['content-type']?.includes('json');
@@ -24,8 +20,6 @@ export async function callerFor(app, email, environmentId) {
   };
 
   return {
-    uid,
-    token,
     headers,
     send,
     get: expecting('GET'),
@@ -34,4 +28,12 @@ export async function callerFor(app, email, environmentId) {
     patch: expecting('PATCH'),
     delete: expecting('DELETE'),
   };
+}
+
+/** A caller signed in as one member of staff. */
+export async function callerFor(app, email, environmentId) {
+  const { id: uid } = await app.db.row(sql`SELECT id FROM users WHERE email = ${email}`);
+  const token = await startSession(app.db, uid);
+  const headers = { authorization: `Bearer ${token}`, 'x-environment': environmentId };
+  return { uid, token, ...callerWith(app, headers) };
 }

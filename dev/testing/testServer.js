@@ -1,10 +1,10 @@
 import { buildServer } from '@transom/server/app';
-import { callerFor } from '../apiCaller.js';
+import { callerFor, callerWith } from '../apiCaller.js';
 import { throwAwayDatabase } from './throwAwayDatabase.js';
 
 /** The real server on a throw-away database, with its mail and log held in memory. */
-export async function startTestServer(options = {}) {
-  const database = await throwAwayDatabase();
+export async function startTestServer({ databaseSettings, beforeMigrating, ...options } = {}) {
+  const database = await throwAwayDatabase({ settings: databaseSettings, beforeMigrating });
   const mail = [];
   const log = [];
   const app = await buildServer({
@@ -21,6 +21,7 @@ export async function startTestServer(options = {}) {
     mail,
     log,
     as: (email, environmentId = 'riverbend') => callerFor(app, email, environmentId),
+    withHeaders: (headers) => callerWith(app, headers),
     async stop() {
       await app.close();
       await database.drop();
