@@ -33,3 +33,56 @@ export const VISIBILITY = {
     about: 'This school’s principals and coaches can read it.',
   },
 };
+
+export const INCIDENT_CHIPS = {
+  type: [
+    'Left the group',
+    'Hitting or pushing',
+    'Tantrum',
+    'Refusal',
+    'Throwing things',
+    'Withdrawn',
+  ],
+  antecedent: [
+    'Transition',
+    'Asked to do a task',
+    'Told no',
+    'Peer conflict',
+    'Waiting',
+    'Drop-off',
+  ],
+  consequence: [
+    'Redirected',
+    'Calm corner',
+    'Talked it through',
+    'Offered a choice',
+    'Family contacted',
+  ],
+};
+
+/** How version history words each field. */
+export const FIELD_NAMES = {
+  title: 'the title',
+  body: 'the text',
+  visibility: 'the visibility',
+  sharedWith: 'who it is shared with',
+  attachmentIds: 'the photos',
+  classroomId: 'the linked classroom',
+  studentId: 'the linked child',
+  observationId: 'the linked observation',
+  partA: 'the ratings',
+  partB: 'the answers',
+  focusSeen: 'whether the focus was seen',
+  at: 'the time',
+  type: 'the type',
+  antecedent: 'what came before',
+  behavior: 'what the child did',
+  consequence: 'what came after',
+  withdrawn: 'it to withdrawn',
+  primaryFunctions: 'the primary functions',
+  secondaryFields: 'the secondary fields',
+  preferredReinforcer: 'the preferred reinforcer',
+  strengths: 'the strengths',
+  areasOfFocus: 'the areas of focus',
+  interventionsAttempted: 'the interventions attempted',
+};

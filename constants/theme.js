@@ -2,8 +2,6 @@ export const color = {
   page: '#E6E2D2',
   card: '#FFFFFF',
   row: '#F4F2EA',
-  highlight: '#FEF5DF',
-  highlightEdge: '#CB8D27',
   ink: '#241F2E',
   muted: '#5C5666',
   outline: '#7D7689',
@@ -31,6 +29,7 @@ export const tone = {
   red: { fill: '#A82222', tint: '#FCE4E1', text: '#9C1F1F' },
   purple: { fill: color.purple, tint: color.purpleTint, text: color.link },
   plain: { fill: color.outline, tint: color.row, text: color.muted },
+  highlight: { fill: '#CB8D27', tint: '#FEF5DF', text: color.gold },
 };
 
 export const FOI_TONE = { High: 'green', Moderate: 'amber', Low: 'red' };
@@ -51,7 +50,7 @@ export const gradient = {
 };
 
 export const fontSize = { tiny: 12, small: 13, body: 15, large: 18, heading: 22, title: 32 };
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { row: 12, card: 20, bar: 24, round: 999 };
 export const breakpoint = { narrow: 360, twoColumns: 768, sideRail: 928, threeColumns: 1200 };
 
@@ -61,4 +60,5 @@ export const RAIL_WIDTH = 216;
 export const shadow = {
   card: { boxShadow: '0 2px 6px rgba(36, 31, 46, 0.08)' },
   bar: { boxShadow: '0 -2px 10px rgba(36, 31, 46, 0.12)' },
+  floating: { boxShadow: '0 4px 14px rgba(36, 31, 46, 0.3)' },
 };

@@ -1,16 +1,25 @@
-import { byChildName } from '@transom/domain/scores';
 import { compareText } from '@transom/domain/text';
 import { ROUTES } from '@/config/routes';
+import { dotted } from '@/utils/words';
 import { useRead } from './useRead';
 
-/** Every room and every child, by name, for the pickers. */
+const byName = (a, b) => compareText(a.name, b.name);
+
+function childOption({ id, displayName: name, studentNumber }, room) {
+  const hasNamesake = room.children.some((other) => other.id !== id && other.displayName === name);
+  const about = dotted(room.name, hasNamesake && `student number ${studentNumber}`);
+  return { value: id, label: name, about, name, classroomName: room.name };
+}
+
+/** Every room and every child, by name, as a picker's options. */
 export function useDirectory() {
   const read = useRead(ROUTES.directory);
-  const rooms = [...(read.data?.classrooms ?? [])].sort((a, b) => compareText(a.name, b.name));
-  const children = rooms
-    .flatMap((room) =>
-      room.children.map((child) => ({ ...child, classroomId: room.id, classroomName: room.name })),
-    )
-    .sort(byChildName);
-  return { read, rooms, children };
+  const rooms = read.data?.classrooms ?? [];
+  return {
+    read,
+    rooms: rooms.map(({ id, name }) => ({ value: id, label: name, name })).sort(byName),
+    children: rooms
+      .flatMap((room) => room.children.map((child) => childOption(child, room)))
+      .sort(byName),
+  };
 }

@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
+import { newId } from '@/utils/newId';
 import { toast } from '@/utils/toast';
 
 export const STORAGE_FULL = 'This phone’s storage is full, so this could not be saved on it.';
@@ -26,10 +26,11 @@ export function useDraft(name, initial, check) {
   const [busy, setBusy] = useState(false);
   const [unsaved, setUnsaved] = useState(false);
   const values = { ...initial, ...saved };
+  const problems = (tried && check(values)) || {};
 
   /** Takes the changed values, or a function from the latest values to them. */
   async function change(changes) {
-    const latest = { id: randomUUID(), ...initial, ...drafts.get(key)?.values };
+    const latest = { id: newId(), ...initial, ...drafts.get(key)?.values };
     const next = { ...latest, ...(typeof changes === 'function' ? changes(latest) : changes) };
     const failed = await drafts.put(key, { key, uid, values: next }).then(
       () => false,
@@ -44,24 +45,30 @@ export function useDraft(name, initial, check) {
     return drafts.remove(key);
   }
 
-  /** Runs `save(values)` if they pass the check, and otherwise `onProblem(firstWrongField)`. */
-  async function submit(save, onProblem) {
-    const problems = check(values);
+  /** Runs `save(values)`, which says whether it worked, or else `onProblem(firstWrongField)`. */
+  async function submit(save, { onSaved, onProblem } = {}) {
+    const found = check(values);
     setTried(true);
-    if (problems) return onProblem?.(Object.keys(problems)[0]);
+    if (found) return onProblem?.(Object.keys(found)[0]);
     setBusy(true);
-    await save(values);
+    if (await save(values)) onSaved?.(values);
     return setBusy(false);
   }
 
   return {
     values,
-    problems: (tried && check(values)) || {},
+    problems,
     changed: Boolean(saved),
     isSaved: Boolean(saved) && !unsaved,
     busy,
     change,
     discard,
     submit,
+    /** The props that tie a control to one value. */
+    field: (field) => ({
+      value: values[field],
+      problem: problems[field],
+      onChange: (value) => change({ [field]: value }),
+    }),
   };
 }

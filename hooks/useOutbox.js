@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
+import { isConflict } from '@/services/outbox';
 import { layOver, unsentRecords } from '@/services/unsent';
 import { toast } from '@/utils/toast';
 import { STORAGE_FULL } from './useDraft';
@@ -53,18 +54,44 @@ export function useQueue(kind) {
   };
 }
 
-/** A paged list, newest first, with the unsent records that `belong` in it on top. */
-export function useListWithUnsent(kind, path, belongs = () => true, options) {
+/** Records, newest first, with the unsent ones that `belong` among them on top. */
+export function useWithUnsent(kind, records, belongs) {
+  const { known, added } = layOver(records, useUnsent(kind));
+  return [...added.filter((record) => !belongs || belongs(record)).reverse(), ...known];
+}
+
+export function useListWithUnsent(kind, path, belongs, options) {
   const read = usePagedRead(path, options);
-  const { known, added } = layOver(read.data ?? [], useUnsent(kind));
-  const items = [...added.filter(belongs).reverse(), ...known];
+  const items = useWithUnsent(kind, read.data ?? [], belongs);
   return { ...read, data: read.data || items.length ? items : undefined };
 }
 
-/** One record with its unsent changes. `stored` is the server's own copy. */
+/** One record with its unsent changes, or none where there is no `id`. `stored` is the server's own copy. */
 export function useRecordWithUnsent(kind, routes, id) {
+  const queue = useQueue(kind);
   const unsent = useUnsent(kind).find((record) => record.id === id);
   const onServer = !unsent?.isNew || unsent.unsent.stored;
   const read = useRead(routes.one(id), { enabled: Boolean(id && onServer) });
-  return { ...read, stored: read.data, data: unsent ? { ...read.data, ...unsent } : read.data };
+  const stored = read.data;
+  const data = unsent ? { ...stored, ...unsent } : stored;
+  const conflicted = Boolean(stored && unsent && isConflict(unsent.unsent));
+
+  /** What a form starts from: the fields of `blank`, filled from the record or else from `given`. */
+  function formValues(blank, given) {
+    const filled = Object.entries(blank).map(([field, value]) => [
+      field,
+      data ? data[field] : (given?.[field] ?? value),
+    ]);
+    // Whoever has seen the other version edits on from that one.
+    return {
+      ...Object.fromEntries(filled),
+      ...(data && { id, version: (conflicted ? stored : data).version }),
+    };
+  }
+
+  function remove(done) {
+    const { unsent: item, ...shown } = data;
+    return queue({ action: 'remove', body: { id }, shown }, { done });
+  }
+  return { ...read, data, stored, conflicted, awaited: id && !data && read, formValues, remove };
 }

@@ -4,11 +4,17 @@ import { ROUTES } from '@/config/routes';
 import { useServices } from '@/contexts/ServicesContext';
 import { toast } from '@/utils/toast';
 import { useOnline } from './useOnline';
+import { useSession } from './useSession';
 
-/** The push that was last tapped. It waits here through sign-in, until `forget` is called. */
+/** The push that was last tapped, once its school is open. It waits here until `forget` is called. */
 export function useTappedPush() {
-  const { push, cache } = useServices();
+  const { push, cache, session } = useServices();
+  const signedIn = useSession();
+  const online = useOnline();
   const [tapped, setTapped] = useState(null);
+  const wanted = tapped?.environmentId;
+  const elsewhere =
+    wanted !== signedIn?.environmentId && signedIn?.profile.environmentIds.includes(wanted);
 
   useEffect(() => push.onOpen(setTapped), [push]);
   useEffect(
@@ -20,7 +26,11 @@ export function useTappedPush() {
       }),
     [push, cache],
   );
-  return { tapped, forget: () => setTapped(null) };
+  useEffect(() => {
+    if (elsewhere && online) session.chooseEnvironment(wanted);
+  }, [elsewhere, online, session, wanted]);
+
+  return { tapped: elsewhere ? null : tapped, forget: () => setTapped(null) };
 }
 
 /** Registers this phone for the signed-in user. If that fails, the feed still polls. */

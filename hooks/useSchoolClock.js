@@ -1,22 +1,20 @@
-import { dayOf, todayIn, wallClock } from '@transom/domain/calendar';
-import { useSyncExternalStore } from 'react';
+import { dayOf, wallClock } from '@transom/domain/calendar';
 import { useViewer } from '@/contexts/ViewerContext';
-import { showDay, showTime } from '@/utils/dates';
+import { showDate, showDay, showTime } from '@/utils/dates';
+import { useMinute } from './useMinute';
 
-function everyMinute(onTick) {
-  const timer = setInterval(onTick, 60_000);
-  return () => clearInterval(timer);
-}
-
-/** Today, and instants in words, at the school wherever the phone is. */
+/** Today, and days and instants in words, at the school wherever the phone is. */
 export function useSchoolClock() {
   const { timeZone } = useViewer().school;
-  const today = useSyncExternalStore(everyMinute, () => todayIn(timeZone));
+  const now = useMinute();
+  const today = dayOf(now, timeZone);
   const day = (instant) => showDay(dayOf(instant, timeZone), today);
   return {
     timeZone,
+    now,
     today,
     day,
+    date: (date) => showDate(date, today),
     when: (instant) => `${day(instant)}, ${showTime(wallClock(instant, timeZone))}`,
   };
 }

@@ -15,6 +15,9 @@ const isWhole = ({ key, uid, environmentId, kind, recordId, action, body, previe
 const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
 
+/** Whether an edit was refused because the record had been changed elsewhere. */
+export const isConflict = (item) => item.refusal?.code === 'stale_version';
+
 /** The first item that neither was refused nor waits on one that was. */
 function nextToSend(items) {
   const heldUp = new Set();
@@ -36,7 +39,7 @@ function combine([first, ...later]) {
   if (last.action === 'remove') return { ...last, key: first.key };
   const body = Object.assign({}, first.body, ...later.map((item) => item.body));
   // The edits still start from the first one's version, unless the author has seen the conflict.
-  if (first.refusal?.code !== 'stale_version') body.version = first.body.version;
+  if (!isConflict(first)) body.version = first.body.version;
   const preview = { ...last.preview, version: (body.version ?? 0) + 1 };
   return { ...last, key: first.key, action: first.action, body, preview };
 }

@@ -1,6 +1,6 @@
 import { NOT_A_PHOTO, PHOTO_TOO_LARGE } from '@transom/domain/forms';
 import { LIMITS } from '@transom/domain/limits';
-import { randomUUID } from 'expo-crypto';
+
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -9,6 +9,7 @@ import {
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { ROUTES } from '@/config/routes';
+import { newId } from '@/utils/newId';
 import { createPhotoBox } from './photoBox';
 
 const LONGEST_SIDE = 2048;
@@ -50,10 +51,10 @@ export function createPhotos(call) {
 
     /** Opens the camera or gallery, and calls `onKept` with the id of each photo once it is safe. */
     async pick(source, most, onKept) {
-      for (const asset of await choose(source, most)) {
+      for (const asset of (await choose(source, most)).slice(0, most)) {
         if (asset.fileSize > LIMITS.photoBytes) throw new Error(PHOTO_TOO_LARGE);
         const { uri } = await asJpeg(asset).catch(notAPhoto);
-        const id = randomUUID();
+        const id = newId();
         await unsent.keepFile(id, uri);
         await onKept(id);
       }

@@ -18,7 +18,7 @@ const CALLS = {
     remove: ({ recordId }) => ['POST', ROUTES.incidents.one(recordId, 'withdraw')],
   },
   response: { create: ({ parentId }) => ['POST', ROUTES.observations.one(parentId, 'responses')] },
-  photos: { create: ({ parentId }) => ['PATCH', ROUTES.observations.one(parentId)] },
+  photo: { create: ({ parentId }) => ['PATCH', ROUTES.observations.one(parentId)] },
 };
 
 const SIGNED_OUT = { code: 'unauthorized', message: 'Sign in to send this.' };

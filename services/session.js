@@ -57,7 +57,8 @@ export function createSession({ storage, request, onLeave }) {
       await become({ token, profile, environmentId: environmentFor(profile) });
     },
 
-    chooseEnvironment: (environmentId) => become({ ...current(), environmentId }),
+    chooseEnvironment: (id) =>
+      become({ ...current(), environmentId: environmentFor(current().profile, id) }),
 
     /** Picks up a changed role, or a school added or taken away. */
     async refreshProfile() {

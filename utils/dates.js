@@ -19,4 +19,4 @@ export function showHour(hour) {
   return `${start.format('h A')} to ${start.add(1, 'hour').format('h A')}`;
 }
 
-export const showAgo = (instant) => moment(instant).fromNow();
+export const showAgo = (instant, now) => moment(Math.min(instant, now)).from(now);

@@ -1,5 +1,16 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-const showing = (type) => (text1, onPress) => Toast.show({ type, text1, onPress });
+// A sheet shows toasts itself, so one that is just closing would take the message with it.
+const AFTER_SHEET_MS = 100;
 
-export const toast = { done: showing('success'), problem: showing('error'), news: showing('info') };
+const showing = (type, visibilityTime) => (text1, onPress) => {
+  AccessibilityInfo.announceForAccessibility(text1);
+  setTimeout(() => Toast.show({ type, text1, onPress, visibilityTime }), AFTER_SHEET_MS);
+};
+
+export const toast = {
+  done: showing('success', 3000),
+  problem: showing('error', 5000),
+  news: showing('info', 8000),
+};

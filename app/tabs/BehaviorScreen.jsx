@@ -1,0 +1,74 @@
+import { EnrolledSummary } from '@/components/behavior/EnrolledSummary';
+import { IncidentSummary } from '@/components/behavior/IncidentSummary';
+import { RequestSummary } from '@/components/behavior/RequestSummary';
+import { Button } from '@/components/Button';
+import { Chips } from '@/components/Chips';
+import { TabPage } from '@/components/pages/TabPage';
+import { Blank } from '@/components/states/Blank';
+import { useViewer } from '@/contexts/ViewerContext';
+import { useBehaviorLists } from '@/hooks/useBehavior';
+
+const REQUEST = { title: 'Request consultation', screen: 'RequestForm' };
+const SEGMENTS = {
+  Requests: {
+    renderItem: (request) => <RequestSummary request={request} />,
+    empty: (
+      <Blank
+        icon="checkmark-done"
+        title="No requests waiting"
+        text="When a teacher asks for help with a child, the request comes here for a decision."
+      />
+    ),
+    action: REQUEST,
+  },
+  Enrolled: {
+    renderItem: (consultation) => <EnrolledSummary consultation={consultation} />,
+    empty: (
+      <Blank
+        icon="heart"
+        title="Nobody is enrolled"
+        text="A child is enrolled when a request is approved, or by a behavior coach."
+      />
+    ),
+    action: REQUEST,
+  },
+  Incidents: {
+    renderItem: (incident) => <IncidentSummary incident={incident} />,
+    empty: (
+      <Blank
+        icon="sunny"
+        title="No incidents"
+        text="Recorded incidents appear here, and their patterns on each room’s profile."
+      />
+    ),
+    action: { title: 'Record incident', screen: 'IncidentForm' },
+  },
+};
+
+export function BehaviorScreen({ navigation }) {
+  const { isPrincipal } = useViewer();
+  const { segment, setSegment, read, counts } = useBehaviorLists();
+  const { action, ...list } = SEGMENTS[segment];
+  const chips = Object.keys(SEGMENTS).map((value) => ({
+    value,
+    label: counts[value] ? `${value} · ${counts[value]}` : value,
+  }));
+  return (
+    <TabPage
+      title="Behavior"
+      read={read}
+      {...list}
+      action={
+        isPrincipal && (
+          <Button
+            icon="add"
+            title={action.title}
+            onPress={() => navigation.navigate(action.screen)}
+          />
+        )
+      }
+    >
+      <Chips label="List" options={chips} value={segment} onChange={setSegment} />
+    </TabPage>
+  );
+}

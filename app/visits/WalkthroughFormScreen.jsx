@@ -1,0 +1,74 @@
+import { FOI_DOMAINS } from '@transom/domain/fidelity';
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { FormPage } from '@/components/pages/FormPage';
+import { FocusQuestion, Question } from '@/components/walkthroughs/Question';
+import { RatingCard } from '@/components/walkthroughs/RatingCard';
+import { WalkthroughAnswers } from '@/components/walkthroughs/WalkthroughAnswers';
+import { useJumps } from '@/hooks/useJumps';
+import { useWalkthroughForm } from '@/hooks/useWalkthroughForm';
+
+const [PART_A, PART_B, REVIEW] = ['Part A · Ratings', 'Part B · Questions', 'Review'];
+
+export function WalkthroughFormScreen({ route: { params }, navigation }) {
+  const { draft, save, waitingFor, rate, answer, sight } = useWalkthroughForm(params);
+  const { values, problems } = draft;
+  const [step, setStep] = useState(PART_A);
+  const jumps = useJumps();
+
+  function goTo(next) {
+    setStep(next);
+    jumps.toTop();
+  }
+  const submit = () =>
+    draft.submit(save, {
+      onSaved: ({ id }) =>
+        params.id ? navigation.goBack() : navigation.replace('Walkthrough', { id }),
+      onProblem(gap) {
+        setStep(FOI_DOMAINS.includes(gap) ? PART_A : PART_B);
+        jumps.to(gap);
+      },
+    });
+  const onward = {
+    [PART_A]: { title: 'Continue to Part B', onPress: () => goTo(PART_B) },
+    [PART_B]: { title: 'Continue to review', onPress: () => goTo(REVIEW) },
+    [REVIEW]: { title: params.id ? 'Save correction' : 'Submit walkthrough', onPress: submit },
+  };
+
+  return (
+    <FormPage
+      title={values.classroomName ? `${values.classroomName} walkthrough` : 'Walkthrough'}
+      tabs={{ names: [PART_A, PART_B, REVIEW], chosen: step, onChoose: goTo }}
+      draft={draft}
+      jumps={jumps}
+      waitingFor={waitingFor}
+      actions={<Button grows busy={draft.busy} {...onward[step]} />}
+    >
+      {step === PART_A &&
+        values.partA.map(({ domain, rating }) => (
+          <RatingCard
+            key={domain}
+            ref={jumps.place(domain)}
+            domain={domain}
+            rating={rating}
+            problem={problems[domain]}
+            onRate={rate}
+          />
+        ))}
+      {step === PART_B &&
+        values.partB.map((asked) => (
+          <Question
+            key={asked.questionId}
+            ref={jumps.place(asked.questionId)}
+            asked={asked}
+            problem={problems[asked.questionId]}
+            onAnswer={answer}
+          />
+        ))}
+      {step === PART_B && values.focusStrategy && (
+        <FocusQuestion strategy={values.focusStrategy} seen={values.focusSeen} onAnswer={sight} />
+      )}
+      {step === REVIEW && <WalkthroughAnswers walkthrough={values} />}
+    </FormPage>
+  );
+}

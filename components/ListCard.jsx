@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { color, space } from '@/constants/theme';
+import { Card } from './Card';
+import { Line, Stack } from './Flow';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** One record in a list, which opens when pressed. */
+export function ListCard({ leading, title, beside, subtitle, onPress, children }) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Line gap="md">
+        {leading}
+        <Stack gap="none" fills>
+          <Line wraps style={styles.titleLine}>
+            <Text kind="cardTitle">{title}</Text>
+            {beside}
+          </Line>
+          {subtitle ? <Text kind="small">{subtitle}</Text> : null}
+        </Stack>
+        <Icon name="chevron-forward" color={color.outline} />
+      </Line>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 10 },
+  titleLine: { rowGap: space.xs },
+});

@@ -1,0 +1,27 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '@/constants/theme';
+
+/** Anything that can be pressed. Without `onPress` it is a plain view. */
+export function Tap({ onPress, label, role = 'button', style, ...props }) {
+  if (!onPress) return <View style={style} {...props} />;
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed, hovered }) => [
+        styles.target,
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
+  hovered: { opacity: 0.94 },
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,36 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { useSession } from '@/hooks/useSession';
+import { toast } from '@/utils/toast';
+import { dotted } from '@/utils/words';
+import { IconCircle } from '../Avatar';
+import { Stack } from '../Flow';
+import { Row } from '../Row';
+import { Tag } from '../Tag';
+
+export function SchoolChoices() {
+  const { session } = useServices();
+  const { profile, environmentId } = useSession();
+
+  // The server must answer first, because switching empties what could be read offline.
+  const choose = (id) =>
+    session.refreshProfile().then(
+      () => session.chooseEnvironment(id),
+      () => toast.problem('Switching schools needs a connection.'),
+    );
+
+  return (
+    <Stack>
+      {profile.environments.map(({ id, name, schoolName, year }) => (
+        <Row
+          key={id}
+          leading={<IconCircle icon="school" />}
+          title={schoolName}
+          subtitle={dotted(name !== schoolName && name, year)}
+          {...(id === environmentId
+            ? { trailing: <Tag tone="green" text="Open" /> }
+            : { onPress: () => choose(id) })}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { RECENT_DAYS } from '@transom/domain/behavior';
+import { dayOf, daysBetween } from '@transom/domain/calendar';
+import { counted } from '@transom/domain/text';
+import { useSchoolClock } from '@/hooks/useSchoolClock';
+import { dotted } from '@/utils/words';
+import { Avatar } from '../Avatar';
+import { ListCard } from '../ListCard';
+import { Panel } from '../Panel';
+import { Tag, Tags } from '../Tag';
+import { Text } from '../Text';
+
+export function WaitingTags({ request: { at, reminderAt, recentIncidentCount } }) {
+  const { today, timeZone, day } = useSchoolClock();
+  const waited = daysBetween(dayOf(at, timeZone), today);
+  return (
+    <Tags>
+      {reminderAt && <Tag tone="red" text={`Reminder sent ${day(reminderAt)}`} />}
+      {waited > 1 ? (
+        <Tag tone="amber" text={`Waiting ${waited} days`} />
+      ) : (
+        <Tag text={`Sent ${day(at)}`} />
+      )}
+      {recentIncidentCount > 0 && (
+        <Tag
+          tone="amber"
+          text={`${counted(recentIncidentCount, 'incident')} in ${RECENT_DAYS} days`}
+        />
+      )}
+    </Tags>
+  );
+}
+
+export function RequestSummary({ request }) {
+  const navigation = useNavigation();
+  const { id, studentName, classroomName, requesterName, reason } = request;
+  return (
+    <ListCard
+      leading={<Avatar name={studentName} />}
+      title={studentName}
+      subtitle={dotted(classroomName, `from ${requesterName}`)}
+      onPress={() => navigation.navigate('Request', { id })}
+    >
+      <Panel>
+        <Text numberOfLines={3}>{reason}</Text>
+      </Panel>
+      <WaitingTags request={request} />
+    </ListCard>
+  );
+}

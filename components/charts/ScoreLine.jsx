@@ -1,0 +1,105 @@
+import { isGiven, showScore } from '@transom/domain/figures';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path, Polygon, Polyline } from 'react-native-svg';
+import { color, space } from '@/constants/theme';
+import { useWidth } from '@/hooks/useWidth';
+import { Line, Stack } from '../Flow';
+import { Text } from '../Text';
+
+const HEIGHT = 116;
+const HEADROOM = 22;
+const AXIS_WIDTH = 24;
+
+/** Whole tens around the scores, and at least 20 apart, so that a small change looks small. */
+function axisFor(scores) {
+  const low = Math.max(0, Math.min(80, Math.floor((Math.min(...scores) - 4) / 10) * 10));
+  return [low, Math.min(100, Math.max(low + 20, Math.ceil(Math.max(...scores) / 10) * 10))];
+}
+
+/** A score across periods. Each point is `{ name, score, gap }`, where `gap` says why it has no score. */
+export function ScoreLine({ label, points }) {
+  const [width, onLayout] = useWidth();
+  const [low, high] = axisFor(points.map(({ score }) => score).filter(isGiven));
+  const yOf = (score) => HEIGHT - ((score - low) / (high - low)) * (HEIGHT - HEADROOM);
+  const dots = points.flatMap(({ score }, index) =>
+    isGiven(score) ? [[(width * (index + 0.5)) / points.length, yOf(score)]] : [],
+  );
+  const inWords = points.map(
+    ({ name, score, gap }) => `${name} ${isGiven(score) ? showScore(score) : gap}`,
+  );
+
+  return (
+    <Stack
+      gap="xs"
+      accessible
+      role="img"
+      aria-label={`${label}: ${inWords.join(', ')}`}
+      style={styles.chart}
+    >
+      {[low, high].map((score) => (
+        <Text
+          key={score}
+          kind="tiny"
+          allowFontScaling={false}
+          style={[styles.axis, { top: yOf(score) - 8 }]}
+        >
+          {score}
+        </Text>
+      ))}
+      <View onLayout={onLayout} style={styles.plot}>
+        <Svg width={width} height={HEIGHT + 8} style={styles.drawing}>
+          <Path d={`M0 ${HEADROOM}H${width}`} stroke={color.page} strokeDasharray="3 4" />
+          <Polygon
+            points={`${dots[0][0]},${HEIGHT} ${dots.join(' ')} ${dots[dots.length - 1][0]},${HEIGHT}`}
+            fill={color.purpleTint}
+          />
+          <Path d={`M0 ${HEIGHT}H${width}`} stroke={color.page} />
+          <Polyline
+            points={dots.join(' ')}
+            fill="none"
+            stroke={color.purple}
+            strokeWidth={3}
+            strokeLinejoin="round"
+          />
+          {dots.map(([x, y], index) => (
+            <Circle key={index} cx={x} cy={y} r={6} fill={color.purple} />
+          ))}
+        </Svg>
+        {points.map(({ name, score, gap }) => (
+          <View
+            key={name}
+            style={[
+              styles.column,
+              { paddingBottom: isGiven(score) ? HEIGHT - yOf(score) + 7 : space.xs },
+            ]}
+          >
+            <Text
+              kind={isGiven(score) ? 'strong' : 'tiny'}
+              centered
+              maxFontSizeMultiplier={1.2}
+              style={styles.whole}
+            >
+              {isGiven(score) ? showScore(score) : gap}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Line gap="none" top>
+        {points.map(({ name }) => (
+          <Text key={name} kind="small" centered fills>
+            {name}
+          </Text>
+        ))}
+      </Line>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingLeft: AXIS_WIDTH },
+  axis: { position: 'absolute', left: 0 },
+  plot: { flexDirection: 'row', height: HEIGHT },
+  drawing: { position: 'absolute' },
+  column: { flex: 1, justifyContent: 'flex-end' },
+  whole: { flexShrink: 0 },
+});

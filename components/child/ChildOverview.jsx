@@ -1,0 +1,49 @@
+import { CONSULTATION_LABELS } from '@transom/domain/behavior';
+import { CONSULTATION_STATUS } from '@/constants/labels';
+import { RecommendationCard } from '../behavior/RecommendationCard';
+import { Card } from '../Card';
+import { Columns } from '../Flow';
+import { LinkedNotes } from '../notes/LinkedNotes';
+import { Tile } from '../Tile';
+import { ActivitiesCard } from './ActivitiesCard';
+import { AbsencesCard, BehaviorHistoryCard, TrendsCard } from './BehaviorCards';
+import { BomReportsCard } from './BomReportsCard';
+import { ConsultationCard } from './ConsultationCard';
+import { EarlierYearsCard } from './EarlierYearsCard';
+import { BrainScoreCard, ScoreCard, ScoreTiles } from './ScoreCards';
+
+export function ChildOverview({ profile, jumps }) {
+  const { student, recommendation } = profile;
+  const status = student.consultationStatus;
+  return (
+    <Columns>
+      <>
+        <Card role="region" aria-label="Summary">
+          <ScoreTiles student={student} onPress={() => jumps.to('scores')}>
+            <Tile
+              figure={CONSULTATION_LABELS[status]}
+              caption="consultation"
+              tone={CONSULTATION_STATUS[status].tone}
+              onPress={() => jumps.to('consultation')}
+            />
+          </ScoreTiles>
+        </Card>
+        <BrainScoreCard ref={jumps.place('scores')} profile={profile} />
+        <ScoreCard title="Executive function" scores={profile.ef} />
+        <ActivitiesCard activities={profile.activities} />
+        <ScoreCard title="Skills" scores={profile.skills} />
+        <ScoreCard title="Intelligence areas" scores={profile.areas} />
+      </>
+      <>
+        <TrendsCard trend={profile.trend} />
+        <BehaviorHistoryCard studentId={student.id} incidents={profile.incidents} />
+        <ConsultationCard ref={jumps.place('consultation')} profile={profile} />
+        {recommendation && <RecommendationCard recommendation={recommendation} />}
+        <AbsencesCard absences={profile.absences} />
+        <BomReportsCard reports={profile.bomReports} />
+        <LinkedNotes notes={profile.notes} by="studentId" link={{ studentId: student.id }} />
+        {profile.earlierYears.length > 0 && <EarlierYearsCard years={profile.earlierYears} />}
+      </>
+    </Columns>
+  );
+}

@@ -1,0 +1,82 @@
+import { describeSightings, isReviewDue, showFocusFigure } from '@transom/domain/focus';
+import { ROUTES } from '@/config/routes';
+import { useViewer } from '@/contexts/ViewerContext';
+import { useAction } from '@/hooks/useAction';
+import { useSchoolClock } from '@/hooks/useSchoolClock';
+import { dotted } from '@/utils/words';
+import { AskFirst } from '../AskFirst';
+import { Card } from '../Card';
+import { Line } from '../Flow';
+import { Foldout } from '../Foldout';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { Tile, Tiles } from '../Tile';
+import { StrategyBody } from './StrategiesCard';
+
+function BeforeAndAfter({ strategy, baseline, after }) {
+  const { date } = useSchoolClock();
+  const taken = (figure) => figure.period ?? date(figure.date);
+  if (!after) {
+    const next = strategy.kind === 'practice' ? 'walkthrough' : 'period’s results';
+    return (
+      <Text kind="quiet">
+        {strategy.topic} started at {showFocusFigure(strategy, baseline)} ({taken(baseline)}). The
+        next {next} will show the change.
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Tiles>
+        <Tile
+          tone="plain"
+          figure={showFocusFigure(strategy, baseline)}
+          caption={`Before · ${taken(baseline)}`}
+        />
+        <Tile figure={showFocusFigure(strategy, after)} caption={`After · ${taken(after)}`} />
+      </Tiles>
+      <Text kind="small">
+        {strategy.topic} before and after. Many things besides the focus can move it.
+      </Text>
+    </>
+  );
+}
+
+export function FocusCard({ profile: { focus } }) {
+  const { isPrincipal } = useViewer();
+  const { today, date } = useSchoolClock();
+  const { id, strategy, baseline, reviewOn, startedOn, sightings } = focus;
+  const end = useAction({ path: ROUTES.focuses.one(id, 'end'), done: 'Focus ended.' });
+  const review = isReviewDue(reviewOn, today) ? (
+    <Tag tone="red" icon="flag" text={`Review due ${date(reviewOn)}`} />
+  ) : (
+    <Tag text={`Review ${date(reviewOn)}`} />
+  );
+  return (
+    <Card title="Focus" aside={review}>
+      <Foldout
+        tone="highlight"
+        title={strategy.title}
+        subtitle={dotted(strategy.topic, `since ${date(startedOn)}`)}
+      >
+        <StrategyBody strategy={strategy} />
+      </Foldout>
+      {baseline && <BeforeAndAfter {...focus} />}
+      <Line gap="md">
+        <Text kind="smallLabel" fills>
+          {describeSightings(sightings)}
+        </Text>
+        {isPrincipal && (
+          <AskFirst
+            snug
+            needsConnection
+            title="End focus"
+            question="End this focus?"
+            warning="It moves to the timeline in the detailed profile."
+            onConfirm={end.run}
+          />
+        )}
+      </Line>
+    </Card>
+  );
+}

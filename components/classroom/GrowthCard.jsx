@@ -1,0 +1,106 @@
+import { directionOf, isGiven, showChangeBetween, showScore } from '@transom/domain/figures';
+import { growthHeadline, growthOutlook } from '@transom/domain/profile/wording';
+import { countedChildren } from '@transom/domain/text';
+import { StyleSheet } from 'react-native';
+import { color, DIRECTION_TONE, space, tone } from '@/constants/theme';
+import { useSheet } from '@/hooks/useSheet';
+import { showDate } from '@/utils/dates';
+import { TextButton } from '../Button';
+import { Card } from '../Card';
+import { ScoreLine } from '../charts/ScoreLine';
+import { Line, Stack } from '../Flow';
+import { ChildrenSheet } from '../sheets/ChildrenSheet';
+import { Tag, Tags } from '../Tag';
+import { Text } from '../Text';
+import { CountingSheet } from './CountingSheet';
+import { PeriodChoice } from './PeriodChoice';
+
+function Headline({ growth }) {
+  const { figure, caption, caution } = growthHeadline(growth);
+  return (
+    <Line wraps style={styles.headline}>
+      <Text kind="title" color={tone[DIRECTION_TONE[directionOf(growth.points)]].text}>
+        {figure}
+      </Text>
+      <Text kind="small">{caption}</Text>
+      {caution && <Tag tone="amber" text={caution} />}
+    </Line>
+  );
+}
+
+const NO_GROWTH = {
+  baseline: 'Baseline recorded',
+  unassessed: 'Nobody assessed yet',
+  unmatched: 'No growth figure',
+};
+
+function movers({ growth, children }, direction) {
+  const rows = growth.moves
+    .filter((move) => move.direction === direction)
+    .sort((a, b) => Math.abs(b.to - b.from) - Math.abs(a.to - a.from))
+    .map(({ id, from, to }) => ({
+      child: children.find((child) => child.id === id),
+      score: to,
+      note: `${showScore(from)} to ${showScore(to)} · ${showChangeBetween(from, to)}`,
+    }));
+  return {
+    title: `${countedChildren(rows.length)} ${direction}`,
+    subtitle: `Brain score, ${growth.from.name} to ${growth.to.name}`,
+    rows,
+  };
+}
+
+export function GrowthCard({ profile, onChoosePeriods, ref }) {
+  const { growth, growthState, line, today } = profile;
+  const [sheet, open] = useSheet();
+  const points = line.map(({ name, mean, start, scored }) => ({
+    name,
+    score: mean,
+    gap: start > today ? `Opens ${showDate(start)}` : `${scored} of ${profile.children.length} in`,
+  }));
+
+  return (
+    <Card
+      ref={ref}
+      title="Growth"
+      aside={<PeriodChoice profile={profile} onChoose={onChoosePeriods} />}
+    >
+      {growth ? (
+        <Headline growth={growth} />
+      ) : (
+        <Stack gap="xs">
+          <Text kind="heading" color={color.link}>
+            {NO_GROWTH[growthState]}
+          </Text>
+          <Text kind="quiet">{growthOutlook(profile)}</Text>
+        </Stack>
+      )}
+      {line.some(({ mean }) => isGiven(mean)) && (
+        <ScoreLine label="Mean brain score" points={points} />
+      )}
+      <Line wraps spread gap="none" style={styles.foot}>
+        <Tags>
+          {growth &&
+            Object.entries(DIRECTION_TONE).map(([direction, shade]) => (
+              <Tag
+                key={direction}
+                tone={shade}
+                text={`${growth[direction]} ${direction}`}
+                onPress={() => open(<ChildrenSheet {...movers(profile, direction)} />)}
+              />
+            ))}
+        </Tags>
+        <TextButton
+          title="How it’s counted"
+          onPress={() => open(<CountingSheet profile={profile} />)}
+        />
+      </Line>
+      {sheet}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { rowGap: 0, marginVertical: -space.xs },
+  foot: { marginVertical: -space.sm },
+});

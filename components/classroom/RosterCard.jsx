@@ -1,0 +1,88 @@
+import { gradeLabel } from '@transom/domain/classrooms';
+import { isGiven, showAge, showScore } from '@transom/domain/figures';
+import { filterBySearch } from '@transom/domain/text';
+import { useState } from 'react';
+import { capitalized, dotted } from '@/utils/words';
+import { Card } from '../Card';
+import { ChildRow } from '../ChildRow';
+import { Chips } from '../Chips';
+import { Stack } from '../Flow';
+import { SearchField } from '../forms/SearchField';
+import { Subheading } from '../Subheading';
+import { Text } from '../Text';
+
+export const describeGroup = ({ meanScore, lowestSkill }) =>
+  capitalized(
+    dotted(
+      isGiven(meanScore) && `mean brain score ${showScore(meanScore)}`,
+      lowestSkill && `lowest in ${lowestSkill}`,
+    ),
+  );
+
+function Group({ group, members, mixedGrades }) {
+  const { length: size } = group.studentIds;
+  const about = size ? describeGroup(group) : 'No children.';
+  return (
+    <Stack role="group" aria-label={group.name}>
+      <Stack gap="none">
+        <Subheading
+          title={group.name}
+          count={members.length < size ? `${members.length} of ${size}` : size}
+        />
+        {about ? <Text kind="small">{about}</Text> : null}
+      </Stack>
+      {members.map((child) => (
+        <ChildRow
+          key={child.id}
+          child={child}
+          score={child.brainScore}
+          note={dotted(
+            mixedGrades && gradeLabel(child.grade),
+            isGiven(child.neuroAge) && `Neurocognitive age ${showAge(child.neuroAge)}`,
+            !isGiven(child.brainScore) && 'No score yet',
+          )}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function RosterCard({ profile: { children, groups, classroom } }) {
+  const [search, setSearch] = useState('');
+  const [grade, setGrade] = useState(null);
+  const grades = [
+    ...new Set([classroom.grade, ...children.map((child) => child.grade).sort()]),
+  ].filter((one) => children.some((child) => child.grade === one));
+  const gradeChips = [
+    { value: null, label: 'All grades' },
+    ...grades.map((value) => ({ value, label: gradeLabel(value) })),
+  ];
+  const found = filterBySearch(children, search, (child) => child.displayName).filter(
+    (child) => !grade || child.grade === grade,
+  );
+  const filtered = found.length < children.length;
+
+  return (
+    <Card
+      title="Children"
+      aside={filtered ? `${found.length} of ${children.length}` : String(children.length)}
+    >
+      <SearchField label="Search by name" value={search} onChange={setSearch} />
+      <Chips onCard label="Grade" options={gradeChips} value={grade} onChange={setGrade} />
+      {groups.map((group) => {
+        const members = found.filter(({ id }) => group.studentIds.includes(id));
+        return (
+          (members.length > 0 || !filtered) && (
+            <Group
+              key={group.name}
+              group={group}
+              members={members}
+              mixedGrades={grades.length > 1}
+            />
+          )
+        );
+      })}
+      {found.length === 0 && <Text kind="quiet">No child in this room matches.</Text>}
+    </Card>
+  );
+}

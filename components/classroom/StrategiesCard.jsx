@@ -1,0 +1,90 @@
+import { STRATEGY_KIND_LABELS } from '@transom/domain/profile/strategies';
+import { countedChildren, listed } from '@transom/domain/text';
+import { useViewer } from '@/contexts/ViewerContext';
+import { useSheet } from '@/hooks/useSheet';
+import { dotted } from '@/utils/words';
+import { TextButton } from '../Button';
+import { Card } from '../Card';
+import { Line, Stack } from '../Flow';
+import { Foldout } from '../Foldout';
+import { Fact } from '../Panel';
+import { Steps } from '../Steps';
+import { Tag } from '../Tag';
+import { Text } from '../Text';
+import { FocusSheet } from './FocusSheet';
+
+export function StrategyBody({ strategy, group, children }) {
+  const { why, steps, lookFor, minutes, frequency, source } = strategy;
+  return (
+    <>
+      <Text kind="small">{why}</Text>
+      <Fact label="With" text={group} />
+      <Steps steps={steps} />
+      <Fact label="What to look for" text={lookFor} />
+      <Line wraps spread>
+        <Text kind="small">{dotted(minutes && `${minutes} min`, frequency, source)}</Text>
+        {children}
+      </Line>
+    </>
+  );
+}
+
+export function Strategy({ strategy, profile, startsOpen }) {
+  const { isPrincipal } = useViewer();
+  const [sheet, open] = useSheet();
+  const { title, kind, topic, studentIds } = strategy;
+  const group = studentIds.map(
+    (id) => profile.children.find((child) => child.id === id).displayName,
+  );
+  const isFocus = profile.focus?.strategy.title === title && profile.focus.strategy.topic === topic;
+  return (
+    <Foldout
+      title={title}
+      subtitle={dotted(
+        STRATEGY_KIND_LABELS[kind],
+        topic,
+        group.length && countedChildren(group.length),
+      )}
+      openTone="highlight"
+      startsOpen={startsOpen}
+    >
+      <StrategyBody strategy={strategy} group={listed(group)}>
+        {isFocus && <Tag icon="locate" text="This is the focus" />}
+        {!isFocus && isPrincipal && (
+          <TextButton
+            snug
+            needsConnection
+            title="Make this the focus"
+            onPress={() => open(<FocusSheet strategy={strategy} profile={profile} />)}
+          />
+        )}
+      </StrategyBody>
+      {sheet}
+    </Foldout>
+  );
+}
+
+export function StrategiesCard({ profile }) {
+  const { strategies } = profile;
+  const firstWithSteps = strategies.find(({ steps }) => steps.length > 0);
+  return (
+    <Card title="Recommended strategies">
+      <Stack>
+        {strategies.map((strategy) => (
+          <Strategy
+            key={strategy.title}
+            strategy={strategy}
+            profile={profile}
+            startsOpen={strategy === firstWithSteps}
+          />
+        ))}
+        {strategies.length === 0 && (
+          <Text kind="quiet">
+            Strategies are chosen from this room’s skill scores and walkthroughs. There is nothing
+            to go on yet.
+          </Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { directionOf, NEEDS_IMPROVEMENT_BELOW } from '@transom/domain/figures';
+import { growthHeadline } from '@transom/domain/profile/wording';
+import { DIRECTION_TONE, FOI_TONE } from '@/constants/theme';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { Tile, Tiles } from '../Tile';
+
+function growthTile({ growth, growthState }) {
+  if (!growth)
+    return growthState === 'baseline'
+      ? { figure: 'Baseline', caption: 'no growth yet' }
+      : { figure: 'No', caption: 'growth figure', tone: 'plain' };
+  return {
+    figure: growthHeadline(growth).figure,
+    caption: growth.rate === null ? 'growth' : 'growth rate',
+    tone: DIRECTION_TONE[directionOf(growth.points)],
+  };
+}
+
+function supportTile({ needsImprovement: { length }, scoredCount, children }) {
+  if (scoredCount === 0)
+    return { figure: `0 of ${children.length}`, caption: 'have a score', tone: 'plain' };
+  return {
+    figure: `${length} of ${scoredCount}`,
+    caption: `below ${NEEDS_IMPROVEMENT_BELOW}`,
+    tone: length ? 'red' : 'green',
+  };
+}
+
+export function SummaryCard({ profile, onJump }) {
+  const { level } = profile.foi;
+  return (
+    <Card role="region" aria-label="Summary">
+      <Text kind="lead">{profile.summary}</Text>
+      <Tiles>
+        <Tile {...growthTile(profile)} onPress={() => onJump('growth')} />
+        <Tile {...supportTile(profile)} onPress={() => onJump('support')} />
+        <Tile
+          figure={level ?? 'Unrated'}
+          caption="Fidelity"
+          tone={FOI_TONE[level] ?? 'plain'}
+          onPress={() => onJump('fidelity')}
+        />
+      </Tiles>
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { color, space } from '@/constants/theme';
+import { Icon } from '../Icon';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { fieldBox, Labelled } from './Field';
+
+/** Looks like a field, and opens a picker. */
+export function PickerField({
+  label,
+  shown,
+  placeholder,
+  icon = 'chevron-down',
+  problem,
+  onPress,
+}) {
+  return (
+    <Labelled label={label} problem={problem}>
+      <Tap
+        label={`${label}: ${shown || placeholder}`}
+        onPress={onPress}
+        style={[fieldBox, styles.picker]}
+      >
+        <Text kind={shown ? 'body' : 'quiet'} fills>
+          {shown || placeholder}
+        </Text>
+        <Icon name={icon} color={color.link} />
+      </Tap>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { AskFirst } from '../AskFirst';
+import { NotLoaded } from '../states/Loaded';
+import { Tag } from '../Tag';
+import { Page } from './Page';
+
+/** A page that keeps a draft, so closing it loses nothing. It shows `waitingFor`'s state until that read is in. */
+export function FormPage({ draft, waitingFor, actions, children, ...page }) {
+  const navigation = useNavigation();
+  function discard() {
+    navigation.goBack();
+    draft.discard();
+  }
+  return (
+    <Page
+      {...page}
+      closes
+      actions={!waitingFor && actions}
+      corner={draft.isSaved && <Tag tone="green" text="Draft saved" />}
+    >
+      {waitingFor ? <NotLoaded read={waitingFor} /> : children}
+      {draft.changed && (
+        <AskFirst
+          title="Discard draft"
+          question="Discard this draft?"
+          warning="What you entered here will be lost."
+          onConfirm={discard}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, shadow, space } from '@/constants/theme';
+import { useViewer } from '@/contexts/ViewerContext';
+import { useLayout } from '@/hooks/useLayout';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { PageBlob } from '../art/Blob';
+import { IconButton } from '../Button';
+import { Line, Stack } from '../Flow';
+import { UnsentBanner } from '../outbox/UnsentBanner';
+import { Freshness, NotLoaded } from '../states/Loaded';
+import { Text } from '../Text';
+import { StatusInk } from './StatusInk';
+
+function TabHeader({ title, action, read, children }) {
+  const navigation = useNavigation();
+  const { gutter } = useLayout();
+  return (
+    <Stack gap="md" style={styles.header}>
+      <PageBlob style={{ left: -gutter, right: -gutter }} />
+      <Line>
+        <Stack gap="none" fills>
+          <Text kind="label">{useViewer().school.schoolName}</Text>
+          <Text kind="title" heading={1} maxFontSizeMultiplier={1.2}>
+            {title}
+          </Text>
+        </Stack>
+        {action}
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+          style={styles.settings}
+        />
+      </Line>
+      <Freshness read={read} />
+      <UnsentBanner />
+      {children}
+    </Stack>
+  );
+}
+
+/**
+ * A tab: its title and `children` above a virtualized list of cards. `action` is its main button,
+ * which a phone keeps within reach of the thumb.
+ */
+export function TabPage({
+  title,
+  read,
+  items = read.data,
+  renderItem,
+  empty,
+  skeleton,
+  columns,
+  action,
+  children,
+}) {
+  const { top } = useSafeAreaInsets();
+  const { gutter, cardColumns, twoColumns } = useLayout();
+  const across = columns ?? cardColumns;
+  return (
+    <View style={styles.page}>
+      <StatusInk style="dark" />
+      <View style={{ height: top, backgroundColor: color.blob }} />
+      <FlatList
+        key={across}
+        data={items}
+        numColumns={across}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / across}%` }]}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={
+          <TabHeader title={title} read={read} action={twoColumns && action}>
+            {children}
+          </TabHeader>
+        }
+        ListEmptyComponent={
+          <View style={styles.cell}>
+            {read.data ? empty : <NotLoaded read={read} skeleton={skeleton} />}
+          </View>
+        }
+        ListFooterComponent={
+          read.readingMore ? (
+            <ActivityIndicator aria-label="Loading more" color={color.plum} />
+          ) : null
+        }
+        onEndReached={read.readMore}
+        refreshControl={usePullToRefresh()}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: gutter - CELL_PADDING,
+          paddingBottom: action ? 84 : space.lg,
+        }}
+      />
+      {!twoColumns && action && <View style={styles.floating}>{action}</View>}
+    </View>
+  );
+}
+
+const CELL_PADDING = space.md / 2;
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: color.page },
+  header: { padding: CELL_PADDING, paddingTop: space.xl },
+  settings: { backgroundColor: color.card },
+  cell: { padding: CELL_PADDING },
+  floating: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    borderRadius: space.md,
+    ...shadow.floating,
+  },
+});

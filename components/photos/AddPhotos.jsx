@@ -1,0 +1,70 @@
+import { LIMITS } from '@transom/domain/limits';
+import { Linking } from 'react-native';
+import { usePhotoPicker } from '@/hooks/usePhotos';
+import { Button, TextButton } from '../Button';
+import { Card } from '../Card';
+import { Line } from '../Flow';
+import { Problem } from '../forms/Field';
+import { Panel } from '../Panel';
+import { Text } from '../Text';
+import { Photos } from './Photos';
+
+const WHY_NEEDED = {
+  camera:
+    'Transom needs the camera to take the photo you want to attach. You can allow it in Settings.',
+  gallery:
+    'Transom needs your photo library to attach the photos you choose. You can allow it in Settings.',
+};
+
+export function AddPhotos({ count, onKept }) {
+  const { pick, busy, denied, problem } = usePhotoPicker(count, onKept);
+  return (
+    <>
+      {count < LIMITS.photosPerRecord ? (
+        <Line wraps>
+          <Button
+            grows
+            kind="outline"
+            icon="camera-outline"
+            title="Camera"
+            busy={busy === 'camera'}
+            onPress={() => pick('camera')}
+          />
+          <Button
+            grows
+            kind="outline"
+            icon="images-outline"
+            title="Gallery"
+            busy={busy === 'gallery'}
+            onPress={() => pick('gallery')}
+          />
+        </Line>
+      ) : (
+        <Text kind="small">{LIMITS.photosPerRecord} photos is the most that can be attached.</Text>
+      )}
+      <Problem text={problem} />
+      {denied && (
+        <Panel tone="amber" role="alert">
+          <Text>{WHY_NEEDED[denied]}</Text>
+          <TextButton snug title="Open Settings" onPress={() => Linking.openSettings()} />
+        </Panel>
+      )}
+    </>
+  );
+}
+
+/** The photos of a form's draft. */
+export function DraftPhotos({ draft: { values, problems, change } }) {
+  const add = (id) => change(({ attachmentIds }) => ({ attachmentIds: [...attachmentIds, id] }));
+  const remove = (id) =>
+    change(({ attachmentIds }) => ({
+      attachmentIds: attachmentIds.filter((other) => other !== id),
+    }));
+  return (
+    <Card title="Photos">
+      <Photos ids={values.attachmentIds} onRemove={remove} />
+      <AddPhotos count={values.attachmentIds.length} onKept={add} />
+      <Problem text={problems.attachmentIds} />
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/app/App';
+import { createServices } from '@/services/createServices';
+import { createFakePush } from './standIns/fakePush';
+import { SampleLogins } from './standIns/SampleLogins';
+
+// Set by `npm run dev`. The browser tests leave it out and fire the fake by hand.
+const deskUrl = process.env.EXPO_PUBLIC_DESK_URL;
+
+const push = createFakePush(deskUrl);
+const services = createServices({ push });
+globalThis.fakePush = push;
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    {deskUrl && <SampleLogins session={services.session} deskUrl={deskUrl} />}
+  </>
+));

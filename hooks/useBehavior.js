@@ -1,0 +1,95 @@
+import { incidentProblems, requestProblems } from '@transom/domain/forms';
+import { useState } from 'react';
+import { ROUTES } from '@/config/routes';
+import { useViewer } from '@/contexts/ViewerContext';
+import { useAction } from './useAction';
+import { useDirectory } from './useDirectory';
+import { useDraft } from './useDraft';
+import { useListWithUnsent, useQueue, useRecordWithUnsent } from './useOutbox';
+import { usePagedRead } from './useRead';
+
+const countOf = ({ data, readMore }) => data?.length && `${data.length}${readMore ? '+' : ''}`;
+
+export function useBehaviorLists() {
+  const [segment, setSegment] = useState('Requests');
+  const reads = {
+    Requests: usePagedRead(ROUTES.requests.list({ state: 'pending' })),
+    Enrolled: usePagedRead(ROUTES.consultations.list()),
+    Incidents: useListWithUnsent('incident', ROUTES.incidents.list(), undefined, {
+      enabled: segment === 'Incidents',
+    }),
+  };
+  return {
+    segment,
+    setSegment,
+    read: reads[segment],
+    counts: { Requests: countOf(reads.Requests), Enrolled: countOf(reads.Enrolled) },
+  };
+}
+
+/** The props of a draft's child picker, and the chosen child. */
+function useChildChoice({ values, problems, change }) {
+  const child = useDirectory().children.find(({ value }) => value === values.studentId);
+  const picker = {
+    of: 'children',
+    value: values.studentId,
+    shown: child && `${child.name} · ${child.about}`,
+    problem: problems.studentId,
+    onChoose: ({ value }) => change({ studentId: value }),
+  };
+  return { child, picker };
+}
+
+const BLANK_INCIDENT = {
+  studentId: null,
+  type: '',
+  antecedent: '',
+  behavior: '',
+  consequence: '',
+  at: null,
+};
+
+/** Corrects the incident `id`, or else records a new one. */
+export function useIncidentForm({ id, studentId }) {
+  const viewer = useViewer();
+  const queue = useQueue('incident');
+  const [openedAt] = useState(() => new Date().toISOString());
+  const original = useRecordWithUnsent('incident', ROUTES.incidents, id);
+  const draft = useDraft(
+    `incident/${id ?? studentId ?? 'new'}`,
+    original.formValues(BLANK_INCIDENT, { studentId, at: openedAt }),
+    incidentProblems,
+  );
+  const { child, picker } = useChildChoice(draft);
+
+  function save(body) {
+    const { studentName = child?.name ?? 'Child', classroomName = child?.classroomName } =
+      original.data ?? {};
+    const shown = {
+      studentName,
+      classroomName,
+      recordedBy: viewer.uid,
+      recordedByName: viewer.name,
+    };
+    return queue({ body, shown }, { draft, done: id ? 'Correction saved.' : 'Incident recorded.' });
+  }
+  return { original, draft, picker, save };
+}
+
+export function useRequestForm({ studentId = null }, onSent) {
+  const draft = useDraft(
+    `request/${studentId ?? 'new'}`,
+    { studentId, reason: '' },
+    requestProblems,
+  );
+  const send = useAction({
+    path: ROUTES.requests.list(),
+    done: 'Request submitted.',
+    inline: true,
+    onDone(request) {
+      onSent(request);
+      draft.discard();
+    },
+  });
+  return { draft, send, picker: useChildChoice(draft).picker };
+}

@@ -1,0 +1,84 @@
+import { partAOf, ratingsOf } from '@transom/domain/fidelity';
+import { walkthroughProblems } from '@transom/domain/forms';
+import { ROUTES } from '@/config/routes';
+import { useViewer } from '@/contexts/ViewerContext';
+import { useClassroom } from './useClassroom';
+import { useDraft } from './useDraft';
+import { useQueue, useRecordWithUnsent } from './useOutbox';
+import { useRead } from './useRead';
+
+// Part B holds each question beside its answer, so a draft keeps the questions it began with.
+const check = (walkthrough) =>
+  walkthroughProblems(
+    walkthrough,
+    walkthrough.partB.map((asked) => ({ ...asked, id: asked.questionId })),
+  );
+
+function blankWalkthrough(room, questions, focus) {
+  const asked = questions?.filter(({ stage }) => stage === room?.journeyStage) ?? [];
+  return {
+    classroomId: room?.id,
+    classroomName: room?.name,
+    stage: room?.journeyStage,
+    observedAt: null,
+    partA: partAOf(ratingsOf([])),
+    partB: asked.map(({ id, text, required, choices }) => ({
+      questionId: id,
+      text,
+      required,
+      choices,
+      answer: '',
+    })),
+    focusId: focus?.id ?? null,
+    focusStrategy: focus?.strategy ?? null,
+    focusSeen: null,
+  };
+}
+
+/** Corrects the walkthrough `id`, or else makes a new one of a room. */
+export function useWalkthroughForm({ id, classroomId }) {
+  const viewer = useViewer();
+  const queue = useQueue('walkthrough');
+  const original = useRecordWithUnsent('walkthrough', ROUTES.walkthroughs, id);
+  const { profile, room } = useClassroom(classroomId);
+  const questions = useRead(ROUTES.questions, { enabled: !id });
+  const blank = blankWalkthrough(room, questions.data?.items, profile.data?.focus);
+  const draft = useDraft(`walkthrough/${id ?? classroomId}`, original.formValues(blank), check);
+  const awaited = id ? original.awaited : (!room && profile) || (!questions.data && questions);
+
+  const record = (changesOf) =>
+    draft.change((values) => ({
+      observedAt: values.observedAt ?? new Date().toISOString(),
+      ...changesOf(values),
+    }));
+
+  function save(values) {
+    const { classroomName, stage, focusStrategy, partB, ...sent } = values;
+    const body = {
+      ...sent,
+      partB: partB.map(({ questionId, answer }) => ({ questionId, answer })),
+    };
+    const shown = { ...values, authorUid: viewer.uid, authorName: viewer.name };
+    return queue(
+      { body, shown },
+      { draft, done: id ? 'Correction saved.' : 'Walkthrough submitted.' },
+    );
+  }
+  return {
+    original,
+    draft,
+    save,
+    waitingFor: !draft.changed && awaited,
+    rate: (domain, rating) =>
+      record(({ partA }) => ({
+        partA: partA.map((entry) => (entry.domain === domain ? { domain, rating } : entry)),
+      })),
+    answer: (questionId, answer) =>
+      record(({ partB }) => ({
+        partB: partB.map((asked) =>
+          asked.questionId === questionId ? { ...asked, answer } : asked,
+        ),
+      })),
+    sight: (focusSeen) => record(() => ({ focusSeen })),
+  };
+}
