@@ -1,29 +1,17 @@
-import { join, raw, sql } from '../db/sql.js';
+import { sql } from '../db/sql.js';
 import { changeEnvironment } from './environments.js';
+import { eraseMentions } from './eraseMentions.js';
 import { childLabel, loadChildren } from './kinds/directories.js';
 import { AdminRefusal, quoted } from './refusal.js';
 
-// Where staff write freely, and may name a child that the record is not linked to.
-const FREE_TEXT = {
-  notes: 'title, body',
-  comments: 'text',
-  observations: 'request',
-  observation_responses: 'text',
-  walkthroughs: 'part_b',
-  incidents: 'antecedent, behavior, consequence',
-  requests: 'reason, decline_reason',
-};
-
-async function findMentions(tx, { environmentId, name }) {
-  const searches = Object.entries(FREE_TEXT).map(
-    ([table, columns]) => sql`
-      SELECT ${table.replaceAll('_', ' ')} AS place, count(*) FROM ${raw(table)}
-      WHERE environment_id = ${environmentId}
-        AND strpos(lower(concat_ws(' ', ${raw(columns)})), lower(${name})) > 0`,
-  );
-  const places = await tx.rows(join(searches, ' UNION ALL '));
-  return places.filter(({ count }) => count > 0);
-}
+// The queue has no foreign keys to cascade by, and its public view leaves out the payload.
+const dropQueuedPushes = (tx, child) =>
+  tx.rows(sql`
+    SELECT FROM graphile_worker.complete_jobs(ARRAY(
+      SELECT job.id FROM graphile_worker._private_jobs job
+      JOIN notifications n ON n.id::text = job.payload ->> 'notificationId'
+      WHERE n.student_id = ${child.id}
+        OR n.note_id IN (SELECT id FROM notes WHERE student_id = ${child.id})))`);
 
 /** Erases a child and, by the schema's cascades, every record about them. */
 export const eraseStudent = (db, { environmentId, studentNumber, confirmed }) =>
@@ -42,6 +30,7 @@ export const eraseStudent = (db, { environmentId, studentNumber, confirmed }) =>
         `This would erase ${childLabel(child)} and every record about them, for good. Add --yes to do it.`,
       );
     }
+    await dropQueuedPushes(tx, child);
     await tx.rows(sql`DELETE FROM students WHERE id = ${child.id}`);
-    return { studentNumber, mentions: await findMentions(tx, child) };
+    return { studentNumber, mentions: await eraseMentions(tx, child) };
   });

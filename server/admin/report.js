@@ -1,4 +1,5 @@
-import { countedChildren, listed } from '@transom/domain/text';
+import { counted, countedChildren } from '@transom/domain/text';
+import { ERASED_NAME } from './eraseMentions.js';
 import { quoted } from './refusal.js';
 
 const LINES_PER_NOTE = 50;
@@ -40,12 +41,14 @@ export function describeNewYear({ year, startsOn, lastYear, endedEnrollments, dr
         'Next, import the new year’s classrooms, periods and students.';
 }
 
-export function describeErasure({ studentNumber, mentions }) {
-  const erased = `Erased ${studentNumber} and every record about them.`;
-  if (mentions.length === 0) return erased;
-  const places = listed(mentions.map(({ place, count }) => `${place} (${count})`));
-  return `${erased}\nStaff also typed the child’s name into records that are not about them, which were kept: ${places}.`;
-}
+export const describeErasure = ({ studentNumber, mentions }) =>
+  [
+    `Erased ${studentNumber} and every record about them.`,
+    mentions === null
+      ? 'Their name could also mean someone else, so it was left wherever staff typed it in other records.'
+      : `Their full name became ${ERASED_NAME} in ${counted(mentions, 'other record')}.`,
+    'A first name, nickname or photo in a record that was not linked to them can’t be found this way.',
+  ].join('\n');
 
 export const describeMinVersion = ({ minVersion, iosUrl, androidUrl }) =>
   [

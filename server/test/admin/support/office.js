@@ -57,6 +57,10 @@ export async function openOffice() {
       recordsOf: async (kind, id) =>
         (await school.records(kind)).filter((record) => record.student_id === id),
       as: (email = LOGINS.principal) => server.as(email, environmentId),
+      async childId(studentNumber) {
+        const { items } = await (await school.as()).get('/students');
+        return items.find((child) => child.studentNumber === studentNumber).id;
+      },
       async profile(roomName) {
         const principal = await school.as();
         const { items } = await principal.get('/classrooms');
