@@ -87,6 +87,10 @@ test('a baseline says when growth will appear, and how many later results are in
 
 test('a room without scores never says that nobody needs help', () => {
   assert.match(profileOf([]).summary, /^No children/);
+  assert.match(
+    growthOutlook(profileOf([child('Ann')])),
+    /first validated results set the baseline/,
+  );
   for (const choice of [{}, { to: 'Winter' }, { from: 'Fall', to: 'Winter' }]) {
     assert.match(profileOf([child('Ann')], { choice }).summary, /^Nobody assessed yet/);
   }
