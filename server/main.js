@@ -4,6 +4,7 @@ import { createMailer } from './account/mail.js';
 import { buildServer } from './app.js';
 import { openDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
+import { startPushWorker } from './push/worker.js';
 import { loadVariables, readServerSettings } from './settings.js';
 
 const WEB_BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
@@ -24,14 +25,15 @@ async function start() {
     throw new Error(`The database at DATABASE_URL can’t be used: ${error.message || error.code}`);
   });
   const address = await app.listen({ host: settings.HOST, port: settings.PORT });
-  console.log(`Transom is listening on ${address}`);
+  const pushWorker = startPushWorker(settings, app.log);
 
   async function stop() {
-    await app.close();
+    await Promise.all([app.close(), pushWorker.stop()]);
     await db.close();
   }
   let stopping;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  console.log(`Transom is listening on ${address}`);
 }
 
 try {

@@ -23,6 +23,8 @@ const serverSettings = databaseSettings.extend({
   PUSH_GATEWAY_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http(s) address.' })
     .optional(),
+  PUSH_GATEWAY_TOKEN: z.string().optional(),
+  APP_ID: z.string().default('org.transom.app'),
   TRUST_PROXY: z
     .union([z.stringbool({ truthy: ['true'], falsy: ['false'] }), z.string()])
     .optional(),
