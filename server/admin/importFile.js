@@ -26,16 +26,20 @@ export async function importFile(db, options) {
   const table = await readTable(file, { kind, chosen: options.columns ?? {}, sheet, problems });
 
   async function apply(tx, environment) {
-    const { columns } = table;
-    const run = new ImportRun({ tx, environment, columns, problems, options, onProgress });
+    const run = new ImportRun({ tx, environment, table, problems, options, onProgress });
     for (const name of table.otherSheets) run.note('Sheets that were not read', name);
     const school = await kind.load(tx, environment);
-    const readDate = dateReader(datesIn(table), { dateOrder, timeZone: environment.timeZone });
+    const readDate = dateReader(datesIn(table), {
+      dateOrder,
+      timeZone: environment.timeZone,
+      onOrderInferred: (line) => run.note('Date order', line),
+    });
     const rows = readRows(table, { ...school, environment, readDate }, run);
     const save = await kind.plan(run, rows, school);
     problems.refuseIfAny();
     await save();
-    return { kind: options.kind, dryRun, ...run.report, ignoredColumns: table.ignored };
+    const ignoredColumns = table.ignored.map(({ heading }) => heading);
+    return { kind: options.kind, dryRun, ...run.report, ignoredColumns };
   }
   return changeEnvironment(db, environmentId, apply, { dryRun });
 }

@@ -1,28 +1,32 @@
 import { isDeepStrictEqual } from 'node:util';
 import { raw, sql } from '../db/sql.js';
+import { keyOf as headingKey, oneLine } from './cells/text.js';
+import { describeChanges, snakeCase } from './changes.js';
 import { quoted } from './refusal.js';
 
 const ROWS_PER_STATEMENT = 2500;
 
-const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-
-/** `stored` with what a row says. A blank cell is undefined, and changes nothing. */
-export function updated(stored, given) {
-  const record = { ...stored };
-  for (const field in given) if (given[field] !== undefined) record[field] = given[field];
-  return record;
-}
-
 /** One import under way: what every kind needs to check its rows, count them and store them. */
 export class ImportRun {
   report = { added: 0, changed: 0, unchanged: 0, notes: {} };
+  #ignoredByHeadings = new Map();
 
-  constructor({ tx, environment, columns, problems, options, onProgress }) {
-    Object.assign(this, { tx, environment, columns, problems, options, onProgress });
+  constructor({ tx, environment, table: { columns, ignored }, problems, options, onProgress }) {
+    Object.assign(this, { tx, environment, columns, ignored, problems, options, onProgress });
   }
 
   column(name) {
     return this.columns.find((column) => column.name === name);
+  }
+
+  /** A row's text in the ignored column that has one of `headings`, to check the rest against. */
+  ignoredCell(row, headings) {
+    if (!this.#ignoredByHeadings.has(headings)) {
+      const keys = headings.map(headingKey);
+      const column = this.ignored.find(({ heading }) => keys.includes(headingKey(heading)));
+      this.#ignoredByHeadings.set(headings, column);
+    }
+    return oneLine(row.cells[this.#ignoredByHeadings.get(headings)?.index] ?? '');
   }
 
   problem(row, name, cause) {
@@ -84,14 +88,11 @@ export class ImportRun {
       this.report.added += 1;
       return true;
     }
-    const fields = Object.keys(record).filter(
-      (field) => !isDeepStrictEqual(stored[field], record[field]),
-    );
-    this.report[fields.length > 0 ? 'changed' : 'unchanged'] += 1;
-    if (fields.length === 0) return false;
-    const words = fields.map((field) => snakeCase(field).replace(/_id$/, '').replaceAll('_', ' '));
-    this.note('Changed', `${label}: ${words.join(', ')}`);
-    return true;
+    const changes = describeChanges(stored, record);
+    const isChanged = changes.length > 0;
+    this.report[isChanged ? 'changed' : 'unchanged'] += 1;
+    if (isChanged) this.note('Changed', `${label}: ${changes.join('; ')}`);
+    return isChanged;
   }
 
   /** Inserts records in bulk, or updates those that the columns in `matchedBy` find. */

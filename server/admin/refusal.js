@@ -19,10 +19,12 @@ export class Unreadable {
 }
 
 /** Text from a file, made safe and short enough for a terminal. */
-export function quoted(text) {
+export function shortened(text) {
   const shown = text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
-  return `"${shown.replace(/\p{Cc}/gu, ' ')}"`;
+  return shown.replace(/\p{Cc}/gu, ' ');
 }
+
+export const quoted = (text) => `"${shortened(text)}"`;
 
 function describeProblem({ row, column, cause }) {
   return `  Row ${row}${column ? `, column ${quoted(column)}` : ''}: ${cause}`;

@@ -4,7 +4,9 @@ import { day as storableDay } from '../../http/schemas.js';
 import { quoted, Unreadable } from '../refusal.js';
 import { oneLine } from './text.js';
 
-export const DATE_ORDERS = ['mdy', 'dmy'];
+const ORDER_NAMES = { mdy: 'month first', dmy: 'day first' };
+
+export const DATE_ORDERS = Object.keys(ORDER_NAMES);
 
 const LONGEST_DATE = 60;
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
@@ -38,15 +40,22 @@ function parse(text, formats) {
   return date.isValid() ? date.format('YYYY-MM-DD') : null;
 }
 
-/** The order that a file's own dates prove, as 09/14/2026 does. Null if none does, or both. */
-function provenOrder(texts) {
-  const orders = new Set();
-  for (const text of texts) {
+/** The order that a file's own dates prove, as 09/14/2026 does, unless they prove both. */
+function provenOrder(texts, onOrderInferred) {
+  const proofs = {};
+  let isNeeded = false;
+  for (const text of new Set(texts)) {
     const [, first, , second] = datePart(text).match(YEAR_LAST) ?? [];
-    if (first <= 12 && second > 12) orders.add('mdy');
-    if (first > 12 && second <= 12) orders.add('dmy');
+    if (first <= 12 && second > 12) proofs.mdy ??= text;
+    if (first > 12 && second <= 12) proofs.dmy ??= text;
+    if (first <= 12 && second <= 12) isNeeded = true;
   }
-  return orders.size === 1 ? [...orders][0] : null;
+  const [order, rival] = Object.keys(proofs);
+  if (!order || rival) return null;
+  if (isNeeded) {
+    onOrderInferred?.(`Read ${ORDER_NAMES[order]}, because of ${quoted(proofs[order].trim())}.`);
+  }
+  return order;
 }
 
 function readYearLast(text, { given, proven }) {
@@ -75,8 +84,8 @@ function readDay(text, orders, timeZone) {
 }
 
 /** Returns the reader of one file's dates. `texts` are all of them, as evidence of their order. */
-export function dateReader(texts, { dateOrder, timeZone }) {
-  const orders = { given: dateOrder, proven: provenOrder(new Set(texts)) };
+export function dateReader(texts, { dateOrder, timeZone, onOrderInferred }) {
+  const orders = { given: dateOrder, proven: !dateOrder && provenOrder(texts, onOrderInferred) };
   const asOrdered = dateOrder ? ` with --date-order ${dateOrder}` : '';
   function read(text) {
     const day = readDay(text, orders, timeZone);

@@ -22,6 +22,10 @@ export const wholeNumberFrom = (least, most) => (text) => {
   return new Unreadable(`${quoted(text)} is not a whole number from ${least} to ${most}.`);
 };
 
-const outOfHundred = numberFrom(0, 100);
+/** Lets `read` take a number that is followed by the column's own unit. */
+export function withUnit(unit, read) {
+  const ending = new RegExp(`(?<=\\d)\\s?(${unit.source})$`, 'i');
+  return (text) => read(text.replace(ending, ''));
+}
 
-export const score = (text) => outOfHundred(text.replace(/(?<=\d)\s?%$/, ''));
+export const score = withUnit(/%/, numberFrom(0, 100));

@@ -3,7 +3,7 @@ import { fold } from '@transom/domain/text';
 import { z } from 'zod';
 import { quoted, Unreadable } from '../refusal.js';
 
-const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|ed\.d|m\.ed|bcba)\.?$/i;
+const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|ed\.d|m\.(ed|a|s)|bcba)\.?$/i;
 
 export const oneLine = (text) => text.normalize().replace(/\s+/g, ' ').trim();
 
@@ -13,7 +13,7 @@ export const keyOf = (text) => fold(text.replaceAll('#', 'number')).replace(/[^\
 /** The same for names that differ only by case, accents or how their words are kept apart. */
 export const spellingKey = (text) => fold(text).replace(/[\s_\p{Pd}\p{Cf}]/gu, '');
 
-/** Returns a function that gives every spelling of a name as the first one it met. */
+/** `spell` gives every spelling of a name as the first one it met. */
 export function speller(known) {
   const spellings = new Map();
   function spell(name) {
@@ -22,7 +22,10 @@ export function speller(known) {
     return spellings.get(key);
   }
   known.forEach(spell);
-  return spell;
+  const { size } = spellings;
+  // Where none was known, every name is new and none stands out.
+  const newcomers = () => (size > 0 ? [...spellings.values()].slice(size) : []);
+  return { spell, newcomers };
 }
 
 const atMost = (most, text) =>
@@ -51,6 +54,9 @@ export function personName(text) {
   const names = parts.filter((part) => !NAME_SUFFIX.test(part));
   return phrase(names.length === 2 ? [names[1], names[0], ...suffixes].join(' ') : text);
 }
+
+/** A name's words, without case or accents. */
+export const nameWords = (name) => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** By the rule that sign-in uses, so that everyone imported can sign in. */
 export const email = (text) =>

@@ -2,8 +2,9 @@ import { fold } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
 import { DATE_COLUMN } from '../cells/dates.js';
 import { paragraph, phrase, speller } from '../cells/text.js';
-import { updated } from '../importRun.js';
+import { updated } from '../changes.js';
 import { childLabel, KNOWN_STUDENT_ID, loadChildren } from './directories.js';
+import { checkNamedChild } from './names.js';
 
 const FREE_TEXT = { clearable: true, verbatim: true, read: paragraph };
 
@@ -36,9 +37,15 @@ function entriesAfter(entries, valueColumns, values) {
   return [...byLabel].map(([label, value]) => ({ label, value }));
 }
 
+const valueCells = ({ entries }) =>
+  Object.fromEntries(entries.map(({ label, value }) => [`value: ${label}`, value]));
+
+const asReported = (report) => report && { ...report, entries: valueCells(report) };
+
 async function plan(run, rows, { children, reports }) {
+  for (const row of rows) checkNamedChild(run, row, children);
   const storedByKey = new Map(reports.map((report) => [keyOf(report), report]));
-  const spell = speller(reports.flatMap(({ entries }) => entries.map(({ label }) => label)));
+  const { spell } = speller(reports.flatMap(({ entries }) => entries.map(({ label }) => label)));
   const valueColumns = run.columns
     .filter(({ family }) => family)
     .map(({ name, label }) => ({ name, label: spell(label) }));
@@ -59,7 +66,7 @@ async function plan(run, rows, { children, reports }) {
         entries: entriesAfter(stored?.entries ?? [], valueColumns, values),
       });
       const label = `${childLabel(children.find(values.student_id))}, ${report.title}`;
-      return run.count(label, stored, report) ? [report] : [];
+      return run.count(label, asReported(stored), asReported(report)) ? [report] : [];
     });
   return () => run.store('bom_reports', 'student_id, date, title', changed);
 }
@@ -72,7 +79,7 @@ async function exportRows(tx, environment) {
     date,
     title,
     summary,
-    ...Object.fromEntries(entries.map(({ label, value }) => [`value: ${label}`, value])),
+    ...valueCells({ entries }),
   }));
 }
 

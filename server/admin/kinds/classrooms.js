@@ -5,18 +5,23 @@ import { sql } from '../../db/sql.js';
 import { DATE_COLUMN } from '../cells/dates.js';
 import { grade } from '../cells/grades.js';
 import { journeyStage, keyword } from '../cells/keywords.js';
-import { email, list, writeList } from '../cells/text.js';
-import { updated } from '../importRun.js';
+import { list, personName, writeList } from '../cells/text.js';
+import { updated } from '../changes.js';
 import { quoted, Unreadable } from '../refusal.js';
 import { loadRooms, ROOM_SYNONYMS } from './directories.js';
 import { byEmail, loadMembers } from './staff.js';
 
+/** By e-mail address, or by a name that only one member of staff has. */
 function teacherId(text, { members }) {
-  const address = email(text);
-  if (address instanceof Unreadable) return address;
-  return (
-    members.get(address)?.id ??
-    new Unreadable(`${quoted(text)} is not on this school’s staff. Import them in staff first.`)
+  const name = personName(text);
+  if (name instanceof Unreadable) return name;
+  const namesakes = () => [...members.values()].filter((one) => fold(one.name) === fold(name));
+  const [member, rival] = text.includes('@') ? [members.get(text.toLowerCase())] : namesakes();
+  if (member && !rival) return member.id;
+  return new Unreadable(
+    rival
+      ? `more than one member of staff is called ${quoted(text)}. Give the e-mail address.`
+      : `${quoted(text)} is not on this school’s staff. Give the e-mail address that the staff file has.`,
   );
 }
 
@@ -27,7 +32,7 @@ const columns = {
     read: (text, { rooms }) => rooms.admit(text),
     synonyms: [...ROOM_SYNONYMS, 'name'],
   },
-  grade: { required: true, read: grade, synonyms: ['grade level'] },
+  grade: { required: true, read: grade, synonyms: ['grade level', 'gr'] },
   program_model: {
     required: true,
     read: keyword(PROGRAM_MODELS),
@@ -53,9 +58,11 @@ async function load(tx, environment) {
   const journeys = await tx.rows(sql`
     SELECT classroom_id, json_object_agg(since, stage ORDER BY since) AS journey
     FROM journey_stages WHERE environment_id = ${environment.id} GROUP BY classroom_id`);
+  const members = await loadMembers(tx, environment);
   return {
     rooms: await loadRooms(tx, environment),
-    members: byEmail(await loadMembers(tx, environment)),
+    members: byEmail(members),
+    addresses: new Map(members.map(({ id, email }) => [id, email])),
     // A journey maps each day on which the room's stage changed to the new stage.
     journeys: new Map(journeys.map(({ classroomId, journey }) => [classroomId, journey])),
   };
@@ -80,7 +87,15 @@ function journeyAfter(run, rows, stored) {
   return journey;
 }
 
-async function plan(run, rows, { rooms, journeys }) {
+const asReported = ({ teacherId, ...room }, journey, addresses) => ({
+  ...room,
+  teacher: addresses.get(teacherId),
+  stage: Object.keys(journey)
+    .sort()
+    .map((since) => `${journey[since]} from ${since}`),
+});
+
+async function plan(run, rows, { rooms, journeys, addresses }) {
   const { id: environmentId, year } = run.environment;
   const undated = ['grade', 'program_model', 'teacher', 'foi_level', 'strategies'];
   const changes = run
@@ -100,9 +115,11 @@ async function plan(run, rows, { rooms, journeys }) {
           strategies: values.strategies === null ? [] : values.strategies,
         },
       );
-      const before = stored && { ...stored, journey: journeys.get(stored.id) ?? {} };
-      const journey = journeyAfter(run, row.rows, before?.journey);
-      return run.count(room.name, before, { ...room, journey }) ? [{ room, journey }] : [];
+      const storedJourney = stored && (journeys.get(stored.id) ?? {});
+      const journey = journeyAfter(run, row.rows, storedJourney);
+      const before = stored && asReported(stored, storedJourney, addresses);
+      const isChanged = run.count(room.name, before, asReported(room, journey, addresses));
+      return isChanged ? [{ room, journey }] : [];
     });
 
   return async () => {
@@ -122,8 +139,7 @@ async function plan(run, rows, { rooms, journeys }) {
 
 /** One row for each stage a room has been at. */
 async function exportRows(tx, environment) {
-  const { rooms, members, journeys } = await load(tx, environment);
-  const addresses = new Map([...members.values()].map(({ id, email }) => [id, email]));
+  const { rooms, addresses, journeys } = await load(tx, environment);
   return rooms.all.flatMap((room) => {
     const firstStage = { [environment.yearStartsOn]: JOURNEY_STAGES[0] };
     const stages = Object.entries(journeys.get(room.id) ?? firstStage);

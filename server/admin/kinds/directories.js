@@ -1,6 +1,7 @@
 import { fold } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
-import { phrase } from '../cells/text.js';
+import { nameWords, phrase } from '../cells/text.js';
+import { groupBy } from '../groupBy.js';
 import { quoted, Unreadable } from '../refusal.js';
 
 const NAMES_SUGGESTED = 12;
@@ -42,7 +43,12 @@ export async function loadChildren(tx, environment) {
   const children = await tx.rows(sql`
     SELECT id, environment_id, student_number, name, grade, birth_date FROM students
     WHERE environment_id = ${environment.id} ORDER BY student_number`);
-  return directory(children, (child) => child.studentNumber, String);
+  const nameKey = (name) => nameWords(name).sort().join(' ');
+  const byName = groupBy(children, (child) => nameKey(child.name));
+  return {
+    ...directory(children, (child) => child.studentNumber, String),
+    named: (name) => byName.get(nameKey(name)) ?? [],
+  };
 }
 
 export async function loadRooms(tx, environment) {

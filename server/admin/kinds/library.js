@@ -2,7 +2,7 @@
 import { FOI_DOMAINS } from '@transom/domain/fidelity';
 import { BANDS } from '@transom/domain/figures';
 import { journeyStage, keyword, writeYesOrNo, yesOrNo } from '../cells/keywords.js';
-import { wholeNumberFrom } from '../cells/numbers.js';
+import { wholeNumberFrom, withUnit } from '../cells/numbers.js';
 import { list, paragraph, phrase, writeList } from '../cells/text.js';
 import { Unreadable } from '../refusal.js';
 import { shelfKind } from './shelf.js';
@@ -13,7 +13,11 @@ const LONGEST_MINUTES = 480;
 const topic = (synonyms) => ({ required: true, read: phrase, synonyms });
 const title = (synonyms) => ({ required: true, identifies: true, read: phrase, synonyms });
 const steps = { required: true, read: list, write: writeList, synonyms: ['what to do'] };
-const minutes = { clearable: true, read: wholeNumberFrom(1, LONGEST_MINUTES), synonyms: ['mins'] };
+const minutes = {
+  clearable: true,
+  read: withUnit(/min(ute)?s?\.?/, wholeNumberFrom(1, LONGEST_MINUTES)),
+  synonyms: ['mins'],
+};
 
 const foiDomain = keyword(FOI_DOMAINS);
 

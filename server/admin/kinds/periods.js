@@ -4,7 +4,7 @@ import { fold } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
 import { DATE_COLUMN } from '../cells/dates.js';
 import { phrase } from '../cells/text.js';
-import { updated } from '../importRun.js';
+import { updated } from '../changes.js';
 
 export const PERIOD_COLUMN = {
   required: true,
@@ -48,6 +48,14 @@ function checkDates(run, row, { name, startsOn, endsOn }, hasEarlierYear) {
   }
 }
 
+/** Renaming Fall to "Fall 2026" in the file adds a second period over the same days. */
+function noteOverlap(run, period, current) {
+  const other = current.find(
+    (one) => one.startsOn <= period.endsOn && period.startsOn <= one.endsOn,
+  );
+  if (other) run.note('Added over the days of another period', `${period.name}: ${other.name}`);
+}
+
 async function plan(run, rows, { current, hasEarlierYear }) {
   const { id: environmentId, year } = run.environment;
   const byName = new Map(current.map((period) => [fold(period.name), period]));
@@ -60,6 +68,7 @@ async function plan(run, rows, { current, hasEarlierYear }) {
       const blank = { id: randomUUID(), environmentId, year, name };
       const period = updated(stored ?? blank, { startsOn: start, endsOn: end });
       if (period.startsOn && period.endsOn) checkDates(run, row, period, hasEarlierYear);
+      if (!stored) noteOverlap(run, period, current);
       return run.count(period.name, stored, period) ? [period] : [];
     });
   return () => run.store('periods', 'id', changed);

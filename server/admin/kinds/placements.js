@@ -1,7 +1,5 @@
 // What the classroom, since and left_on cells of a students file do to a child's RoomHistory.
 
-const later = (one, other) => (one > other ? one : other);
-
 function enterFirstRoom({ environment }, history, { classroom, since }) {
   const { yearStartsOn, rosterDay } = environment;
   const startsLater = since > rosterDay;
@@ -33,11 +31,24 @@ function moveToday(run, history, row) {
   }
 }
 
+function leaveBeforeTheYear(run, history, row) {
+  const { left_on: leftOn } = row.values;
+  const { year, yearStartsOn } = run.environment;
+  // Taken as it stands, a mistyped year would remove the child from every roster of this one.
+  if (leftOn < yearStartsOn && history.roomOn(yearStartsOn)) {
+    const cause = `${leftOn} is before ${year}. If the child never came this year, write ${yearStartsOn}.`;
+    run.problem(row, 'left_on', cause);
+  }
+  history.leave(yearStartsOn);
+}
+
 function applyRow(run, history, row) {
   const { classroom, since, left_on: leftOn } = row.values;
   if (since && leftOn && leftOn < since) {
     return run.problem(row, 'left_on', `${leftOn} is before the row’s since, ${since}.`);
   }
+  if (leftOn && leftOn <= run.environment.yearStartsOn)
+    return leaveBeforeTheYear(run, history, row);
   if (leftOn === null) history.undoLeaving();
 
   if (!classroom) run.requireForNew(row, 'since', since ? ['classroom'] : []);
@@ -45,7 +56,7 @@ function applyRow(run, history, row) {
   else if (since) moveOnDate(run, history, row);
   else moveToday(run, history, row);
 
-  if (leftOn) history.leave(later(leftOn, run.environment.yearStartsOn));
+  if (leftOn) history.leave(leftOn);
 }
 
 /** Says so where the roster will not be what the child's last row might lead the office to expect. */
@@ -56,6 +67,11 @@ function noteSurprises(run, history, label, { classroom, since, left_on: leftOn 
     const heading = 'Not moved back to a room they have left (give the date in a since column)';
     run.note(heading, `${label}: ${classroom.name}`);
   }
+  if (!classroom && leftOn === undefined) run.note('No room in the file, so not moved', label);
+  if (classroom && since > rosterDay) {
+    run.note('Not in that room until a later day', `${label}: ${classroom.name} from ${since}`);
+  }
+  if (leftOn && stays.length === 0) run.note('Left before this year, so on no roster', label);
   const comeback = leftOn && stays.find((stay) => stay.startsOn > leftOn);
   if (comeback) {
     const heading = 'On the roster again after left_on, because of a later move';

@@ -1,4 +1,5 @@
 // The scores that a school names itself: skills, EF domains and intelligence areas.
+import { compareText } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
 import { score } from '../cells/numbers.js';
 import { speller } from '../cells/text.js';
@@ -32,7 +33,7 @@ export async function loadSpellers(tx, environment) {
 export function scoreUpdater(columns, spellers) {
   const scoreColumns = columns
     .filter(({ family }) => family)
-    .map(({ name, family, label, spec }) => [name, spec.field, spellers[family](label)]);
+    .map(({ name, family, label, spec }) => [name, spec.field, spellers[family].spell(label)]);
 
   return ({ skills, ef, areas } = {}, values) => {
     const scores = { skills: { ...skills }, ef: { ...ef }, areas: { ...areas } };
@@ -48,6 +49,8 @@ export function scoreUpdater(columns, spellers) {
 export const scoreCells = (assessment) =>
   Object.fromEntries(
     Object.entries(families).flatMap(([family, { field }]) =>
-      Object.entries(assessment[field]).map(([label, value]) => [`${family}: ${label}`, value]),
+      Object.keys(assessment[field])
+        .sort(compareText)
+        .map((label) => [`${family}: ${label}`, assessment[field][label]]),
     ),
   );

@@ -1,14 +1,16 @@
 import { VALIDATIONS } from '@transom/domain/periods';
 import { listed } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
-import { notify } from '../../notifications/notify.js';
+import { notify, PRINCIPALS } from '../../notifications/notify.js';
 import { DATE_COLUMN } from '../cells/dates.js';
 import { keyword, writeYesOrNo, yesOrNo } from '../cells/keywords.js';
-import { numberFrom } from '../cells/numbers.js';
+import { numberFrom, withUnit } from '../cells/numbers.js';
 import { phrase } from '../cells/text.js';
-import { updated } from '../importRun.js';
+import { updated } from '../changes.js';
 import { childLabel, KNOWN_STUDENT_ID, loadChildren } from './directories.js';
+import { checkNamedChild } from './names.js';
 import { PERIOD_COLUMN } from './periods.js';
+import { checkUnits, noteNewNames, noteUnreadScores } from './resultChecks.js';
 import {
   checkNewResultDate,
   loadPeriods,
@@ -17,7 +19,6 @@ import {
   periodOf,
 } from './resultPeriods.js';
 import { families, loadSpellers, SCORE_COLUMN, scoreCells, scoreUpdater } from './resultScores.js';
-import { checkUnits } from './resultUnits.js';
 
 const OLDEST_NEURO_AGE_MONTHS = 300;
 
@@ -31,16 +32,28 @@ const columns = {
     synonyms: ['assessment date', 'test date', 'date assessed', 'date tested', 'assessed on'],
   },
   validation: {
-    read: keyword(VALIDATIONS, { validated: ['valid'], invalid: ['not valid', 'invalidated'] }),
-    synonyms: ['status', 'validation status', 'validated', 'validity', 'valid'],
+    // "No" could mean pending or invalid, so it is refused.
+    read: keyword(VALIDATIONS, {
+      validated: ['valid', 'yes', 'y', 'true'],
+      invalid: ['not valid', 'invalidated'],
+    }),
+    synonyms: [
+      'status',
+      'validation status',
+      'result status',
+      'test status',
+      'validated',
+      'validity',
+      'valid',
+    ],
   },
   brain_score: { ...SCORE_COLUMN, synonyms: ['brain'] },
   neuro_age: {
     clearable: true,
-    read: numberFrom(0, OLDEST_NEURO_AGE_MONTHS),
+    read: withUnit(/mo(nth)?s?\.?/, numberFrom(0, OLDEST_NEURO_AGE_MONTHS)),
     synonyms: ['neurocognitive age', 'neuro age months', 'neurocognitive age months'],
   },
-  persona: { clearable: true, read: (text, { spellers }) => phrase(spellers.persona(text)) },
+  persona: { clearable: true, read: (text, { spellers }) => phrase(spellers.persona.spell(text)) },
   regulated: {
     clearable: true,
     read: yesOrNo(['regulated'], ['not regulated', 'unregulated', 'dysregulated']),
@@ -65,21 +78,17 @@ async function loadStored({ tx, environment }, rows) {
   return new Map(assessments.map((assessment) => [keyOf(assessment), assessment]));
 }
 
-function notifyPrincipals({ tx, environment }, periods, counts) {
+function notifyPrincipals({ tx, environment }, periods, tally) {
   const names = listed([...periods].map((period) => periodLabel(period, environment)));
-  const tallies = VALIDATIONS.map((validation) => `${counts[validation]} ${validation}`);
-  const body = `Results imported for ${names}: ${tallies.join(', ')}.`;
-  const message = {
-    to: { roles: ['principal'] },
-    kind: 'validation',
-    targetPath: '/periods',
-    body,
-  };
+  const body = `Results imported for ${names}: ${tally}.`;
+  const message = { to: PRINCIPALS, kind: 'validation', targetPath: '/periods', body };
   return notify(tx, { environmentId: environment.id }, message);
 }
 
 async function plan(run, rows, { children, periods, spellers }) {
   checkUnits(run, rows);
+  noteUnreadScores(run, rows);
+  for (const row of rows) checkNamedChild(run, row, children);
   const storedByKey = await loadStored(run, rows);
   const scoresAfter = scoreUpdater(run.columns, spellers);
   const defaults = {
@@ -117,13 +126,18 @@ async function plan(run, rows, { children, periods, spellers }) {
     if (period.year !== run.environment.year) {
       run.note(`Filed under ${periodLabel(period, run.environment)}, by their dates`, label);
     }
+    if (!stored && values.date > run.environment.today) run.note('Dated in the future', label);
     periodsInFile.add(period);
     counts[assessment.validation] += 1;
   }
 
+  noteNewNames(run, spellers);
+  const tally = VALIDATIONS.map((validation) => `${counts[validation]} ${validation}`).join(', ');
+  if (changed.length > 0) run.note('Only validated results count in the figures', tally);
+
   return async () => {
     await run.store('assessments', 'student_id, period_id, date', changed);
-    if (changed.length > 0) await notifyPrincipals(run, periodsInFile, counts);
+    if (changed.length > 0) await notifyPrincipals(run, periodsInFile, tally);
   };
 }
 

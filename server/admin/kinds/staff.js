@@ -3,7 +3,7 @@ import { ROLES } from '@transom/domain/roles';
 import { sql } from '../../db/sql.js';
 import { keyword, writeYesOrNo, yesOrNo } from '../cells/keywords.js';
 import { email } from '../cells/text.js';
-import { updated } from '../importRun.js';
+import { updated } from '../changes.js';
 import { nameColumns, nameIn } from './names.js';
 
 const columns = {
@@ -16,7 +16,10 @@ const columns = {
   ...nameColumns(['staff name', 'employee name']),
   role: {
     required: true,
-    read: keyword(ROLES, { coach: ['behavior coach', 'behaviour coach'] }),
+    read: keyword(ROLES, {
+      coach: ['behavior coach', 'behaviour coach', 'instructional coach'],
+      teacher: ['lead teacher', 'classroom teacher'],
+    }),
     synonyms: ['position', 'job title'],
   },
   active: { read: yesOrNo(['active'], ['inactive']), synonyms: ['is active', 'status', 'enabled'] },

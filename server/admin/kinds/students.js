@@ -4,7 +4,7 @@ import { sql } from '../../db/sql.js';
 import { DATE_COLUMN } from '../cells/dates.js';
 import { grade } from '../cells/grades.js';
 import { groupBy } from '../groupBy.js';
-import { updated } from '../importRun.js';
+import { updated } from '../changes.js';
 import { AdminRefusal, Unreadable } from '../refusal.js';
 import {
   ANY_STUDENT_ID,
@@ -14,9 +14,10 @@ import {
   notInThisYear,
   ROOM_SYNONYMS,
 } from './directories.js';
-import { nameColumns, nameIn } from './names.js';
+import { CHILD_SYNONYMS, nameColumns, nameIn } from './names.js';
 import { applyPlacements } from './placements.js';
 import { RoomHistory } from './roomHistory.js';
+import { checkBirthDate, checkIdentity, checkStatus } from './studentChecks.js';
 
 const knownRoom = (text, { rooms, environment }) =>
   rooms.find(text) ??
@@ -25,9 +26,9 @@ const knownRoom = (text, { rooms, environment }) =>
 
 const columns = {
   student_id: ANY_STUDENT_ID,
-  ...nameColumns(['student name', 'child name', 'student', 'child']),
+  ...nameColumns(CHILD_SYNONYMS),
   classroom: { required: true, read: knownRoom, synonyms: ROOM_SYNONYMS },
-  grade: { clearable: true, read: grade, synonyms: ['grade level'] },
+  grade: { clearable: true, read: grade, synonyms: ['grade level', 'gr'] },
   birth_date: {
     ...DATE_COLUMN,
     clearable: true,
@@ -61,23 +62,25 @@ async function load(tx, environment) {
   };
 }
 
+/** The day a stay ends, unless another room follows at once. */
+const leavingDay = (stays, index) =>
+  stays[index].endsOn === stays[index + 1]?.startsOn ? null : stays[index].endsOn;
+
 /** A child as the report compares them: restating a room is no change. */
-const withRooms = (child, stays) => ({
+const withRooms = (child, stays, roomNames) => ({
   ...child,
-  enrollment: stays.map(({ classroomId, startsOn, endsOn }) => [classroomId, startsOn, endsOn]),
+  rooms: stays.flatMap(({ classroomId, startsOn }, index) => {
+    const leftOn = leavingDay(stays, index);
+    const entry = `${roomNames.get(classroomId)} from ${startsOn}`;
+    return leftOn ? [entry, `left on ${leftOn}`] : entry;
+  }),
 });
 
-function planChild(run, row, { children, staysOf }) {
+function planChild(run, row, { children, staysOf, roomNames }) {
   const { student_id: studentNumber, grade, birth_date: birthDate, since } = row.values;
   const stored = children.find(studentNumber);
   const name = nameIn(run, row, { isNew: !stored, what: 'child' });
   if (!stored && !since) run.requireForNew(row, 'child', ['classroom']);
-  if (birthDate > run.environment.today) {
-    run.problem(row, 'birth_date', `${birthDate} is in the future.`);
-  }
-  if (stored && name && name !== stored.name) {
-    run.note('Renamed (check that it is the same child)', `${childLabel(stored)} is now ${name}`);
-  }
 
   const blank = { id: randomUUID(), environmentId: run.environment.id, studentNumber };
   const given = { name, grade, birthDate };
@@ -85,10 +88,13 @@ function planChild(run, row, { children, staysOf }) {
   const storedStays = staysOf(child);
   const history = new RoomHistory(storedStays);
   applyPlacements(run, history, childLabel(child), row.rows);
+  checkBirthDate(run, row, child);
+  checkIdentity(run, stored, child, children);
+  checkStatus(run, row, child, history);
 
   const { stays } = history;
-  const before = stored && withRooms(stored, storedStays);
-  const changed = run.count(childLabel(child), before, withRooms(child, stays));
+  const before = stored && withRooms(stored, storedStays, roomNames);
+  const changed = run.count(childLabel(child), before, withRooms(child, stays, roomNames));
   return changed || !isDeepStrictEqual(stays, storedStays) ? [{ child, stays }] : [];
 }
 
@@ -144,7 +150,7 @@ async function plan(run, rows, school) {
 async function exportRows(tx, environment) {
   const { children, staysOf, roomNames } = await load(tx, environment);
   return children.all.flatMap((child) =>
-    staysOf(child).map(({ classroomId, startsOn, endsOn }, index, stays) => ({
+    staysOf(child).map(({ classroomId, startsOn }, index, stays) => ({
       student_id: child.studentNumber,
       name: child.name,
       classroom: roomNames.get(classroomId),
@@ -152,7 +158,7 @@ async function exportRows(tx, environment) {
       birth_date: child.birthDate,
       // Left blank, a room edited in the export is a move on that day and rewrites no history.
       since: stays.length === 1 && startsOn === environment.yearStartsOn ? null : startsOn,
-      left_on: endsOn === stays[index + 1]?.startsOn ? null : endsOn,
+      left_on: leavingDay(stays, index),
     })),
   );
 }

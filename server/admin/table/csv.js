@@ -1,8 +1,7 @@
-import { LIMITS } from '@transom/domain/limits';
 import Papa from 'papaparse';
 import { AdminRefusal } from '../refusal.js';
 import {
-  HEADER_SEARCH_ROWS,
+  MOST_FILLED_ROWS,
   SHEET_COLUMNS,
   SHEET_ROWS,
   tooManyColumns,
@@ -34,15 +33,13 @@ export function writeCsv(rows) {
 }
 
 function decode(bytes) {
-  const refusal = new AdminRefusal(
-    'The file is not UTF-8 text. In your spreadsheet choose Save As, then "CSV UTF-8" or ' +
-      '"Excel Workbook (.xlsx)" without a password, and import that file.',
-  );
-  if (bytes.includes(0)) throw refusal;
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw refusal;
+    throw new AdminRefusal(
+      'The file is not UTF-8 text. In your spreadsheet choose Save As, then "CSV UTF-8" or ' +
+        '"Excel Workbook (.xlsx)" without a password, and import that file.',
+    );
   }
 }
 
@@ -58,11 +55,10 @@ function parseRows(text, delimiter) {
     step({ data: cells, errors }) {
       number += 1;
       if (cells.length > SHEET_COLUMNS) throw tooManyColumns();
-      if (number > SHEET_ROWS + 1) throw tooManyRows();
-      if (rows.length > LIMITS.importRows + HEADER_SEARCH_ROWS) throw tooManyRows();
       if (cells.some((cell) => cell.trim())) {
         rows.push({ number, cells, fault: errors.length > 0 ? STRAY_QUOTE : undefined });
       }
+      if (number > SHEET_ROWS + 1 || rows.length > MOST_FILLED_ROWS) throw tooManyRows();
     },
   });
   return rows;

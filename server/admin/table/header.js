@@ -2,11 +2,15 @@ import { listed } from '@transom/domain/text';
 import { keyOf, oneLine, spellingKey } from '../cells/text.js';
 import { groupBy } from '../groupBy.js';
 import { AdminRefusal, quoted } from '../refusal.js';
-import { HEADER_SEARCH_ROWS } from './limits.js';
 
 // How surely a heading names a column. The surest takes it, and the others are ignored.
 const [SYNONYM, OWN_NAME, CHOSEN] = [1, 2, 3];
 const LONGEST_ACRONYM = 3;
+const HEADER_SEARCH_ROWS = 30;
+
+// Only hints on how to type a cell. Others, such as (percentile) or (Fall), change what it means.
+const TYPING_HINT =
+  / ?\((0 ?[-–] ?100|out of 100|%|y(es)?\/no?|[mdy]{1,4}([/.-][mdy]{1,4}){2}|last, first|optional|required)\)$/i;
 
 /** A heading's case is its file's habit when it is all one case, so the label gets sentence case. */
 function labelIn(heading, written) {
@@ -34,7 +38,10 @@ export function columnMatcher(kind, chosen) {
     for (const other of spec.synonyms ?? []) known.set(keyOf(other), { name, spec, rank: SYNONYM });
     known.set(keyOf(name), { name, spec, rank: OWN_NAME });
   }
-  const byName = (heading) => familyColumn(kind, heading) ?? known.get(keyOf(heading));
+  function byName(written) {
+    const heading = written.replace(TYPING_HINT, '');
+    return familyColumn(kind, heading) ?? known.get(keyOf(heading));
+  }
 
   const choices = new Map();
   for (const [ours, theirs] of Object.entries(chosen)) {

@@ -5,8 +5,8 @@ import { AdminRefusal } from '../refusal.js';
 export const SHEET_ROWS = 2 ** 20;
 export const SHEET_COLUMNS = 2 ** 14;
 
-/** How many rows that hold something may stand above the header, with the header itself. */
-export const HEADER_SEARCH_ROWS = 30;
+/** The header and the rest. A title counts, so that the limit is known before anything is read. */
+export const MOST_FILLED_ROWS = 1 + LIMITS.importRows;
 
 const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
 const figure = (count) => count.toLocaleString('en-US');

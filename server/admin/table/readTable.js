@@ -4,7 +4,7 @@ import { oneLine } from '../cells/text.js';
 import { AdminRefusal } from '../refusal.js';
 import { readCsv } from './csv.js';
 import { columnMatcher, findHeader, readHeader } from './header.js';
-import { tooManyBytes, tooManyRows } from './limits.js';
+import { tooManyBytes } from './limits.js';
 
 const FILE_FAULTS = {
   ENOENT: 'there is no such file',
@@ -25,13 +25,13 @@ async function readBytes(file) {
 
 const isZip = (bytes) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
-function ignoredHeadings(header, columns, rows) {
+function ignoredColumns(header, columns, rows) {
   const read = new Set(columns.map((column) => column.index));
   return header.cells.map(oneLine).flatMap((heading, index) => {
     if (read.has(index)) return [];
-    if (heading) return [heading];
+    if (heading) return { heading, index };
     const filled = rows.some(({ cells }) => cells[index]?.trim());
-    return filled ? [`column ${index + 1} (no heading)`] : [];
+    return filled ? { heading: `column ${index + 1} (no heading)`, index } : [];
   });
 }
 
@@ -48,10 +48,9 @@ export async function readTable(file, { kind, chosen, sheet, problems }) {
   const { position } = headerIn(allRows);
   const header = allRows[position];
   const rows = allRows.slice(position + 1);
-  if (rows.length > LIMITS.importRows) throw tooManyRows();
 
   if (header.fault) problems.add({ row: header.number, cause: header.fault });
   const columns = readHeader(header, { kind, match, chosen, problems });
   problems.refuseIfAny();
-  return { header, columns, rows, otherSheets, ignored: ignoredHeadings(header, columns, rows) };
+  return { header, columns, rows, otherSheets, ignored: ignoredColumns(header, columns, rows) };
 }

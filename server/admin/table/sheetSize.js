@@ -1,28 +1,19 @@
 import { LIMITS } from '@transom/domain/limits';
 import { AdminRefusal } from '../refusal.js';
-import { HEADER_SEARCH_ROWS, SHEET_ROWS, tooManyRows } from './limits.js';
+import { MOST_FILLED_ROWS, SHEET_ROWS, tooManyRows } from './limits.js';
 
-const ROW_START = /<(?:\w+:)?row\b(?:[^<>]*? r="(\d+)")?/g;
+const ROW_START = /(?=<(?:\w+:)?row\b)/;
+const ROW_NUMBER = /^<[^<>]*? r="(\d+)"/;
 const FILLED_CELL = /<(?:\w+:)?c\b[^<>]*? r="([A-Z]+)(\d+)"[^<>/]*>(?!<\/)/g;
-const VALUE_END = /<\/(?:\w+:)?(?:v|is)>/g;
+const VALUE_END = /<\/(?:\w+:)?(?:v|is)>/;
 
 // As many as a CSV file within the size limit could hold.
 const MOST_CELLS = LIMITS.importBytes;
 
-function checkRows(xml) {
-  const valueEnd = new RegExp(VALUE_END);
-  let nextValue = valueEnd.exec(xml);
-  let filledRows = 0;
-  for (const { index, 1: number } of xml.matchAll(ROW_START)) {
-    if (nextValue?.index < index) {
-      filledRows += 1;
-      valueEnd.lastIndex = index;
-      nextValue = valueEnd.exec(xml);
-    }
-    if (number > SHEET_ROWS || filledRows > LIMITS.importRows + HEADER_SEARCH_ROWS) {
-      throw tooManyRows();
-    }
-  }
+function checkRows(rows) {
+  const filled = rows.filter((row) => VALUE_END.test(row));
+  const isPastTheSheet = rows.some((row) => row.match(ROW_NUMBER)?.[1] > SHEET_ROWS);
+  if (isPastTheSheet || filled.length > MOST_FILLED_ROWS) throw tooManyRows();
 }
 
 const columnNumber = (letters) =>
@@ -42,8 +33,14 @@ function checkSpread(xml) {
   }
 }
 
-/** The workbook reader builds every cell up to the furthest one, and can't be stopped on the way. */
-export function checkSheetSize(xml) {
-  checkRows(xml);
+/**
+ * A sheet's XML cut before each row, if it is within the limits. The workbook reader builds every
+ * cell up to the furthest one, and can't be stopped on the way.
+ */
+export function rowsWithinLimits(xml) {
+  const rows = xml.split(ROW_START, SHEET_ROWS + 2);
+  if (rows.length > SHEET_ROWS + 1) throw tooManyRows();
+  checkRows(rows);
   checkSpread(xml);
+  return rows;
 }

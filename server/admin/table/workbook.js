@@ -2,7 +2,7 @@ import { fold, listed } from '@transom/domain/text';
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { AdminRefusal, quoted } from '../refusal.js';
-import { checkSheetSize } from './sheetSize.js';
+import { rowsWithinLimits } from './sheetSize.js';
 import { readFormatters, shownNumber, withShownCells } from './shownCells.js';
 import { unpackWorkbook } from './workbookParts.js';
 
@@ -23,10 +23,8 @@ async function checkedWorkbook(bytes) {
   const formatters = readFormatters(parts['xl/styles.xml']?.toString());
   for (const [path, part] of Object.entries(parts)) {
     if (!part.includes('sheetData')) continue;
-    const xml = part.toString();
-    checkSheetSize(xml);
     // Row by row, because one replace over a long sheet holds all its matches in memory at once.
-    const rows = xml.split(/(?=<row\b)/).map((row) => withShownCells(row, formatters));
+    const rows = rowsWithinLimits(part.toString()).map((row) => withShownCells(row, formatters));
     parts[path] = Buffer.from(rows.join(''));
   }
   return zipSync(parts, { level: 0 });
@@ -35,7 +33,8 @@ async function checkedWorkbook(bytes) {
 async function readSheets(bytes) {
   try {
     const sheets = await readExcelFile(await checkedWorkbook(bytes));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: filledRows(data) }));
+    // A tab that holds only a chart has no data.
+    return sheets.map(({ sheet, data = [] }) => ({ name: sheet, rows: filledRows(data) }));
   } catch (error) {
     if (error instanceof AdminRefusal) throw error;
     throw new AdminRefusal(

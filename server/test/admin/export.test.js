@@ -63,6 +63,15 @@ test('the exports rebuild the school in a new environment', async () => {
   await assertExpectedFigures(copy);
 });
 
+test('an export still imports under the lines that npm prints above it', async () => {
+  const banner = '\n> transom admin\n> node server/admin/main.js export students\n\n';
+  const { added, changed } = await school.import(
+    'students',
+    banner + (await school.export('students')),
+  );
+  assert.deepEqual([added, changed], [0, 0]);
+});
+
 test('a name that starts like a formula stays text in a spreadsheet', async () => {
   const names = (await school.records('students')).slice(-4).map(({ name }) => name);
   assert.deepEqual(

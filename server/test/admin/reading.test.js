@@ -123,11 +123,21 @@ test('the sheet with the header is read, and of two that have it one must be cho
   assert.deepEqual(counts(chosen), [1, 0, 0]);
 });
 
+test('a tab that holds only a chart is passed over', async () => {
+  const parts = workbookParts({ Fall: sheetWith(62), Chart: [] });
+  const links = 'xl/_rels/workbook.xml.rels';
+  parts[links] = parts[links].replace(/worksheet(?=" Target="worksheets\/sheet2)/, 'chartsheet');
+  assert.deepEqual(
+    counts(await school.import('results', zipped(parts), { dryRun: true })),
+    [1, 0, 0],
+  );
+});
+
 test('a file past a limit is refused by naming the limit', async () => {
   assert.match(await messageFor(Buffer.alloc(LIMITS.importBytes + 1, 'a')), /20 MB/);
   const rows = Array(LIMITS.importRows + 1).fill(GOOD_ROW);
   assert.match(await messageFor([HEADER, ...rows]), /100,000 rows/);
-  const tall = workbook({ Fall: Array(LIMITS.importRows + 100).fill([1]) });
+  const tall = workbook({ Fall: Array(LIMITS.importRows + 2).fill([1]) });
   assert.match(await messageFor(tall), /100,000 rows/);
 });
 

@@ -71,6 +71,15 @@ const FORMS = {
   'headings in capitals': [headings((heading) => heading.toUpperCase().replaceAll('_', ' '))],
   'headings in lower case': [headings((heading) => heading.toLowerCase().replace(': ', ':'))],
   'everyday headings': [headings((heading) => SYNONYMS[heading])],
+  'typing hints in the headings': [
+    headings((heading) => (SCORE_HEADING.test(heading) ? `${heading} (0-100)` : heading)),
+    headings((heading) => ({ date: 'Date (yyyy-mm-dd)', regulated: 'Regulated (Y/N)' })[heading]),
+  ],
+  'ages with their unit': [column(/neuro_age/, (cell) => `${cell} months`)],
+  'Y for validated': [column(/validation/, (cell) => (cell === 'validated' ? 'Y' : cell))],
+  'teachers by name': [
+    column(/^teacher/, (cell) => (cell.startsWith('maple') ? 'Alvarez, Rosa' : 'tom beckett')),
+  ],
   'stray spaces': [
     (rows) => rows.map((row) => row.map((cell) => ` ${cell.replace(' ', '  ')}\u00a0`)),
   ],
@@ -129,8 +138,12 @@ for (const [form, steps] of Object.entries(FORMS)) {
   test(`the worked example gives its figures with ${form}`, () => assertSameAsClean(steps));
 }
 
+test('US dates give the same figures, once a file that can’t prove its order is told it', async () => {
+  await assert.rejects(assertSameAsClean([datesAs('M/D/YYYY')]), /November 2 or February 11/);
+  await assertSameAsClean([datesAs('M/D/YYYY')], { dateOrder: 'mdy' });
+});
+
 for (const [format, dateOrder] of [
-  ['M/D/YYYY', 'mdy'],
   ['MM/DD/YY h:mm A', 'mdy'],
   ['DD.MM.YYYY', 'dmy'],
 ]) {

@@ -112,6 +112,7 @@ for (const [fault, rows, column] of [
   ['a new child with no room', ['07,Pia Lund,,,'], 'classroom'],
   ['a move dated before the year', ['0101,,Cedar,2025-11-02,'], 'since'],
   ['an undated move of a child who left', ['0114,,Cedar,,2026-11-20'], 'since'],
+  ['a leaving day in the wrong year', ['0101,,Maple,,2025-11-20'], 'left_on'],
   ['leaving before arriving', ['0101,,Cedar,2026-11-02,2026-10-01'], 'left_on'],
 ]) {
   test(`${fault} is refused`, async () => {
@@ -127,6 +128,28 @@ test('first and last names are joined, and Na and Null are names', async () => {
   await school.import('students', [header, '1,Li,,Birch']);
   const names = (await school.records('students')).map(({ name }) => name);
   assert.deepEqual(names, ['Na Li', 'Ada Null']);
+});
+
+test('"Name" beside "Surname" is the first name, unless it holds the surname', async () => {
+  const school = await addSchool({ upTo: 'students' });
+  await school.import('students', [
+    'id,Name,Surname,room',
+    '1,Pia,Lund,Birch',
+    '2,Rex Hale,Hale,Birch',
+  ]);
+  const names = (await school.records('students')).map(({ name }) => name);
+  assert.deepEqual(names, ['Pia Lund', 'Rex Hale']);
+});
+
+test('a child who left before the year is on no roster until they come back', async () => {
+  const { enroll, staysOf } = await roster();
+  const left = '0501,Pia Lund,Birch,2025-09-01,2026-05-29';
+  const report = await enroll(left, '0101,,,,2026-07-01');
+  assert.deepEqual(noted(report, /on no roster/), ['0501 Pia Lund', '0101 Amara Okafor']);
+
+  await enroll(left, '0501,,Aspen,2026-11-02,');
+  assert.deepEqual(counts(await enroll(left, '0501,,Aspen,2026-11-02,')), [0, 0, 1]);
+  assert.deepEqual(await staysOf('0501'), ['Aspen 2026-11-02..']);
 });
 
 test('two schools can use the same room names and student ids', async () => {

@@ -1,5 +1,6 @@
-// Values that are each in range, yet together show that their column is in another unit.
+// Results that are each valid, and yet likely to count other than the office expects.
 import { score } from '../cells/numbers.js';
+import { quoted } from '../refusal.js';
 
 const FEWEST_TO_JUDGE = 3;
 const OLDEST_AGE_IN_YEARS = 12;
@@ -11,6 +12,7 @@ function rowsIfAllWithin(rows, name, most) {
   return filled.length >= FEWEST_TO_JUDGE ? filled : [];
 }
 
+/** Values that are each in range can together show that their column is in another unit. */
 export function checkUnits(run, rows) {
   for (const { name } of run.columns.filter(({ spec }) => spec.read === score)) {
     const fraction = rowsIfAllWithin(rows, name, 1).find(({ values }) => values[name] < 1);
@@ -25,5 +27,26 @@ export function checkUnits(run, rows) {
       'Check the unit of neuro_age',
       `It is read as months, and none is over ${OLDEST_AGE_IN_YEARS}. If these are years, multiply by 12 and import again.`,
     );
+  }
+}
+
+/** Nothing in a heading such as "Memory" says whether it is a skill, an EF domain or an area. */
+export function noteUnreadScores(run, rows) {
+  for (const { heading, index } of run.ignored) {
+    const filled = rows.map(({ cells }) => cells[index]?.trim()).filter(Boolean);
+    const scores = filled.filter((text) => typeof score(text) === 'number');
+    if (scores.length > filled.length / 2) {
+      const advice = 'head a score "brain_score", "skill: NAME", "ef: NAME" or "area: NAME"';
+      run.note(`Ignored, though they could be scores (${advice})`, quoted(heading));
+    }
+  }
+}
+
+/** A misspelt skill or persona would draw a bar or a group of its own. */
+export function noteNewNames(run, spellers) {
+  for (const [what, { newcomers }] of Object.entries(spellers)) {
+    for (const name of newcomers()) {
+      run.note('New to this school (check the spelling)', `${what}: ${name}`);
+    }
   }
 }
