@@ -41,7 +41,7 @@ export const INCIDENT_CHIPS = {
     'Tantrum',
     'Refusal',
     'Throwing things',
-    'Withdrawn',
+    'Shutting down',
   ],
   antecedent: [
     'Transition',

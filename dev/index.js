@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { View } from 'react-native';
 import { App } from '@/app/App';
 import { createServices } from '@/services/createServices';
 import { createFakePush } from './standIns/fakePush';
@@ -12,8 +13,8 @@ const services = createServices({ push });
 globalThis.fakePush = push;
 
 registerRootComponent(() => (
-  <>
+  <View style={{ flex: 1 }}>
     <App services={services} />
     {deskUrl && <SampleLogins session={services.session} deskUrl={deskUrl} />}
-  </>
+  </View>
 ));

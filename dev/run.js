@@ -1,10 +1,10 @@
 // `npm run dev`: the database, the API, the mail and push stand-ins, and Expo.
 import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 import { setTimeout as wait } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { sql } from '@transom/server/db/sql';
 import getPort, { portNumbers } from 'get-port';
-import { lanNetwork } from 'lan-network';
 import { ROOT, startExpo } from '../scripts/expo.js';
 import { withDevDatabase } from './devDatabase.js';
 import { exitOnSetupProblem } from './postgres.js';
@@ -47,7 +47,10 @@ async function untilAnswering(url) {
 
 const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 const host = lan ? '0.0.0.0' : '127.0.0.1';
-const publicHost = lan ? (await lanNetwork()).address : host;
+const lanAddress = Object.values(networkInterfaces())
+  .flat()
+  .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+const publicHost = (lan && lanAddress) || '127.0.0.1';
 const { databaseUrl, hasSamples } =
   await withDevDatabase(loadSamplesOnce).catch(exitOnSetupProblem);
 

@@ -41,6 +41,7 @@ export function summarizeIncidents(incidents, today) {
     count: recent.length,
     countBefore: incidents.length - recent.length,
     children: countPerChild(recent),
+    childrenBefore: countPerChild(incidents.filter(({ date }) => date < since)),
     type: words('type'),
     antecedent: words('antecedent'),
     hour: withChildren(hour, (incident) => incident.hour === hour.value),

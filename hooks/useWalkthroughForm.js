@@ -53,11 +53,7 @@ export function useWalkthroughForm({ id, classroomId }) {
     }));
 
   function save(values) {
-    const { classroomName, stage, focusStrategy, partB, ...sent } = values;
-    const body = {
-      ...sent,
-      partB: partB.map(({ questionId, answer }) => ({ questionId, answer })),
-    };
+    const { classroomName, focusStrategy, ...body } = values;
     const shown = { ...values, authorUid: viewer.uid, authorName: viewer.name };
     return queue(
       { body, shown },

@@ -5,9 +5,9 @@ const NEARBY_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 // Days and wall clocks carry no zone. Reading them as UTC keeps the phone's own zone out of it.
 
-/** "Jan 7", with the year when it isn't the same as `today`'s. */
+/** "Jan 7", with the year when it is more than half a year from `today`. */
 export const showDate = (day, today = day) =>
-  moment.utc(day).format(day.slice(0, 4) === today.slice(0, 4) ? 'MMM D' : 'MMM D, YYYY');
+  moment.utc(day).format(Math.abs(daysBetween(today, day)) <= 183 ? 'MMM D' : 'MMM D, YYYY');
 
 /** "today" or "Jan 7", for the middle of a sentence. */
 export const showDay = (day, today) => NEARBY_DAYS[daysBetween(today, day)] ?? showDate(day, today);

@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }) {
             <Row
               icon="swap-horizontal"
               title="Switch school"
-              subtitle={`You belong to ${environments.length} environments`}
+              subtitle={`You belong to ${environments.length} schools`}
               onPress={() =>
                 open(
                   <Sheet title="Choose a school">

@@ -17,7 +17,7 @@ export function PageBlob({ style }) {
 export function CornerBlob({ fill }) {
   return (
     <Svg aria-hidden width={170} height={62} viewBox="0 0 170 62" style={styles.corner}>
-      <Path d="M6 0C-4 26 26 36 62 36 104 36 118 72 170 58V0Z" fill={fill} />
+      <Path d="M6 0C0 22 22 30 48 30 84 30 88 62 124 62 148 62 164 52 170 40V0Z" fill={fill} />
     </Svg>
   );
 }

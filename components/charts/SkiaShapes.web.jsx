@@ -1,35 +1,33 @@
-import { LoadSkiaWeb, WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
-import engine from 'canvaskit-wasm/bin/full/canvaskit.wasm';
-import { Asset } from 'expo-asset';
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense } from 'react';
 import { Boundary } from '../states/Boundary';
 import { PlainShapes } from './PlainShapes';
 
-const ENGINE = { locateFile: () => Asset.fromModule(engine).uri };
-const loadCanvas = () => import('./SkiaCanvas');
+async function loadCanvas() {
+  const { loadSkiaEngine } = await import('./skiaEngine.web');
+  await loadSkiaEngine();
+  return import('./SkiaCanvas');
+}
+const SkiaCanvas = lazy(loadCanvas);
 
 let webGl;
 const hasWebGl = () => (webGl ??= Boolean(document.createElement('canvas').getContext('webgl2')));
 
 /** Fetches Skia ahead of the first chart. If that fails, charts keep their plain drawing. */
 export function warmCharts() {
-  if (hasWebGl())
-    LoadSkiaWeb(ENGINE)
-      .then(loadCanvas)
-      .catch(() => {});
+  if (hasWebGl()) loadCanvas().catch(() => {});
 }
 
 /** The same shapes are drawn as views until Skia arrives, and wherever it can't run. */
 export function SkiaShapes(props) {
   const plain = <PlainShapes {...props} />;
-  if (!hasWebGl()) return plain;
+  // A screen out of sight has no size, and Skia throws on drawing to nothing.
+  if (!useIsFocused() || !hasWebGl()) return plain;
   return (
     <Boundary fallback={() => plain}>
-      <WithSkiaWeb
-        opts={ENGINE}
-        getComponent={loadCanvas}
-        componentProps={props}
-        fallback={plain}
-      />
+      <Suspense fallback={plain}>
+        <SkiaCanvas {...props} />
+      </Suspense>
     </Boundary>
   );
 }

@@ -28,7 +28,7 @@ function Figure({ label, value, ink, children }) {
   );
 }
 
-function ProgramPanel({ program, across }) {
+function ProgramPanel({ program, across, byDomain }) {
   const { model, roomCount, foi, brainScore, belowCount, scored, assessed, enrolled } = program;
   return (
     <Panel role="group" aria-label={model} style={styles.panel}>
@@ -42,7 +42,9 @@ function ProgramPanel({ program, across }) {
           value={foi.level ?? 'Not rated'}
           ink={tone[FOI_TONE[foi.level] ?? 'plain'].text}
         >
-          {foi.walkedRooms > 0 && <DomainRatings averaged partA={foi.partA} track={color.page} />}
+          {byDomain && foi.walkedRooms > 0 && (
+            <DomainRatings averaged partA={foi.partA} track={color.page} />
+          )}
         </Figure>
         <Figure
           label="Brain score"
@@ -70,13 +72,13 @@ function ProgramPanel({ program, across }) {
 export function ProgramOverview({ programs, period }) {
   const navigation = useNavigation();
   const { twoColumns } = useLayout();
-  const [open, setOpen] = useState(twoColumns);
+  const [open, setOpen] = useState(false);
   const running = programs.filter(({ roomCount }) => roomCount > 0);
   const alone = running.length === 1;
   const toggle = (
     <TextButton
       snug
-      title={open ? 'Hide' : alone ? 'Show' : 'Compare'}
+      title={twoColumns ? 'FOI by domain' : open ? 'Hide' : alone ? 'Show' : 'Compare'}
       icon={open ? 'chevron-up' : 'chevron-down'}
       onPress={() => setOpen(!open)}
     />
@@ -87,13 +89,14 @@ export function ProgramOverview({ programs, period }) {
       aside={toggle}
       style={styles.card}
     >
-      {open && (
+      {(open || twoColumns) && (
         <>
           <Grid columns={twoColumns || alone ? running.length : 2} gap="sm">
             {running.map((program) => (
               <ProgramPanel
                 key={program.model}
                 program={program}
+                byDomain={open}
                 across={alone && twoColumns ? 3 : 1}
               />
             ))}

@@ -49,7 +49,7 @@ export function Field({
         // The page does the scrolling, which keeps the cursor above the keyboard.
         {...(lines && { multiline: true, scrollEnabled: false })}
         style={[
-          fieldLook,
+          styles.field,
           lines && [styles.growing, { minHeight: 26 + lines * 22 }],
           problem && styles.wrong,
           style,
@@ -74,6 +74,7 @@ export const fieldBox = {
 export const fieldLook = { ...fieldBox, color: color.ink, fontFamily: font.regular, fontSize: 16 };
 
 const styles = StyleSheet.create({
+  field: fieldLook,
   growing: Platform.select({
     web: { fieldSizing: 'content' },
     default: { textAlignVertical: 'top' },

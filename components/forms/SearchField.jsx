@@ -18,7 +18,7 @@ export function SearchField({ label, value, onChange }) {
         maxLength={LIMITS.phrase}
         value={value}
         onChangeText={onChange}
-        style={[fieldLook, styles.input]}
+        style={styles.input}
       />
       <View style={styles.lens}>
         <Icon name="search" color={color.muted} />
@@ -38,7 +38,12 @@ export function SearchField({ label, value, onChange }) {
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { minHeight: TOUCH_SIZE, paddingVertical: space.sm, paddingHorizontal: TOUCH_SIZE - 2 },
+  input: {
+    ...fieldLook,
+    minHeight: TOUCH_SIZE,
+    paddingVertical: space.sm,
+    paddingHorizontal: TOUCH_SIZE - 2,
+  },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

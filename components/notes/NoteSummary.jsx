@@ -28,7 +28,7 @@ export function NoteSummary({ note }) {
       subtitle={`${note.authorName} · ${day(note.updatedAt)}`}
       onPress={() => navigation.navigate('Note', { id: note.id })}
     >
-      {note.body ? <Text numberOfLines={3}>{note.body}</Text> : null}
+      {note.body ? <Text numberOfLines={3}>{note.body.replace(/\s+/g, ' ')}</Text> : null}
       <NoteTags note={note}>
         {note.classroomName && <Tag tone="plain" text={note.classroomName} />}
         {note.studentName && <Tag tone="plain" text={note.studentName} />}

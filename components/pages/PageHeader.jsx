@@ -20,7 +20,7 @@ export function TitleBar({ tint, closes, leading, title, badge, subtitle, childr
       style={[
         styles.rounded,
         styles.bar,
-        { backgroundColor: color[tint], paddingTop: top + space.md },
+        { backgroundColor: color[tint], paddingTop: Math.max(top + space.xs, space.lg) },
       ]}
     >
       <CornerBlob fill={SHADES[tint]} />

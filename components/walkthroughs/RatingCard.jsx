@@ -11,6 +11,8 @@ import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 
+const SHORT_LABELS = ['Not yet', 'Beginning', 'Mostly', 'Fully'];
+
 export function RatingCard({ domain, rating, problem, onRate, ref }) {
   const [sheet, open] = useSheet();
   const { asks, ratings: meanings } = RATING_GUIDE[domain];
@@ -63,7 +65,7 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
                 color={chosen ? color.white : color.muted}
                 maxFontSizeMultiplier={1.1}
               >
-                {RATING_LABELS[value]}
+                {SHORT_LABELS[value]}
               </Text>
             </Tap>
           );

@@ -18,14 +18,16 @@ const oncePer = (field, entry) =>
     });
 
 const rating = z.int().min(0).max(TOP_RATING).nullable();
+const wording = z.object({ text, required: z.boolean(), choices: z.array(text) }).partial();
 const answers = {
   partA: oncePer('domain', z.object({ domain: z.enum(FOI_DOMAINS), rating })),
-  partB: oncePer('questionId', z.object({ questionId: text, answer: text })),
+  partB: oncePer('questionId', wording.extend({ questionId: text, answer: text })),
   focusSeen: z.enum(Object.keys(SIGHTING_LABELS)).nullish(),
 };
 const submitted = createBody({
   classroomId: id,
   observedAt: instant.optional(),
+  stage: z.literal(JOURNEY_STAGES).optional(),
   focusId: id.nullish(),
   ...answers,
 });

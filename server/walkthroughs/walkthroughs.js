@@ -1,5 +1,6 @@
 import { partAOf, rateFidelity, ratingsOf } from '@transom/domain/fidelity';
 import { walkthroughProblems } from '@transom/domain/forms';
+import { STARTER_SOURCE } from '@transom/domain/library';
 import { z } from 'zod';
 import { requireAuthor } from '../access/records.js';
 import { currentStage } from '../classrooms/queries.js';
@@ -54,10 +55,23 @@ function withAnswers(questions, answers) {
   }));
 }
 
-/** A draft keeps the questions it began with, so its answers say which set that was. */
-async function questionsAsked(tx, viewer, { classroomId, partB }) {
+/**
+ * A draft keeps the questions it began with, so its answers say which set that was. A school can
+ * rewrite its own questions meanwhile, so for those a draft may bring the wording that it had.
+ */
+async function questionsAsked(tx, viewer, { classroomId, partB, stage }) {
   const sets = await readQuestionSets(tx, viewer);
   const answered = sets.find((set) => set.some(({ id }) => id === partB[0]?.questionId));
+  const bringsWording = stage && partB.length > 0 && partB.every(({ text }) => text);
+  if (bringsWording && answered?.[0].source !== STARTER_SOURCE) {
+    return partB.map((asked) => ({
+      required: false,
+      choices: [],
+      ...asked,
+      id: asked.questionId,
+      stage,
+    }));
+  }
   return answered ?? setForStage(sets, await readStage(tx, viewer, classroomId));
 }
 
