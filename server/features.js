@@ -1,5 +1,6 @@
 import { absenceRoutes } from './absences/routes.js';
 import { accountRoutes } from './account/routes.js';
+import { briefRoutes } from './brief/routes.js';
 import { classroomRoutes } from './classrooms/routes.js';
 import { commentRoutes } from './comments/routes.js';
 import { consultationRoutes } from './consultations/routes.js';
@@ -36,4 +37,5 @@ export const FEATURES = [
   recommendationRoutes,
   notificationRoutes,
   focusRoutes,
+  briefRoutes,
 ];

@@ -1,0 +1,66 @@
+import { directionOf, isGiven, showScore } from '@transom/domain/figures';
+import { growthHeadline, growthOutlook } from '@transom/domain/profile/wording';
+import { drawing } from '../page/blocks.js';
+import { COLOR, TONE, TYPE } from '../page/look.js';
+import { card, headline, pill, pills, shortDate } from '../page/parts.js';
+import { text } from '../page/text.js';
+
+const DIRECTION_TONES = { rose: TONE.green, held: TONE.purple, fell: TONE.red };
+const [HIGHEST, LOWEST, AXIS] = [17, 42, 52];
+// A small change must not fill the chart's height.
+const LEAST_SPAN = 10;
+
+const centered = (words, style) => text(words, { ...style, align: 'center', lines: 1 });
+
+const scoreLine = ({ line, children, today }) =>
+  drawing(AXIS + 13, ({ doc, width, place }) => {
+    const slot = width / line.length;
+    const means = line.map(({ mean }) => mean).filter(isGiven);
+    const [least, most] = [Math.min(...means), Math.max(...means)];
+    const perPoint = (LOWEST - HIGHEST) / Math.max(most - least, LEAST_SPAN);
+    const heightOf = (mean) => (LOWEST + HIGHEST) / 2 - (mean - (least + most) / 2) * perPoint;
+    const dots = line.flatMap(({ mean }, at) =>
+      isGiven(mean) ? [[slot * (at + 0.5), heightOf(mean)]] : [],
+    );
+
+    if (dots.length > 1) {
+      doc.polygon([dots[0][0], AXIS], ...dots, [dots.at(-1)[0], AXIS]).fill(TONE.purple.tint);
+      doc
+        .lineWidth(2)
+        .path(`M${dots.join(' L')}`)
+        .stroke(TONE.purple.fill);
+    }
+    doc.lineWidth(0.8).moveTo(0, AXIS).lineTo(width, AXIS).stroke(COLOR.edge);
+    for (const dot of dots) doc.circle(...dot, 3.6).fill(TONE.purple.fill);
+
+    line.forEach(({ name, mean, start, scored }, at) => {
+      const put = (words, style, top) => place(centered(words, style), slot * at, top, slot);
+      const gap =
+        start > today ? `Opens ${shortDate(start)}` : `${scored} of ${children.length} in`;
+      if (isGiven(mean)) put(showScore(mean), TYPE.strong, heightOf(mean) - HIGHEST);
+      else put(gap, { ...TYPE.small, size: 7.5 }, AXIS - 12);
+      put(name, TYPE.small, AXIS + 3);
+    });
+  });
+
+export function growthCard(brief) {
+  const { growth, growthState, line } = brief;
+  const chart = line.some(({ mean }) => isGiven(mean)) && scoreLine(brief);
+  if (!growth) {
+    const state = growthState === 'baseline' ? 'Baseline recorded' : 'No growth figure';
+    return card('Growth', chart ? 'Mean brain score' : null, [
+      text(state, { ...TYPE.heading, color: (chart ? TONE.purple : TONE.plain).text }),
+      text(growthOutlook(brief), TYPE.quiet),
+      chart,
+    ]);
+  }
+
+  const moves = Object.entries(DIRECTION_TONES).map(([direction, tone]) =>
+    pill(`${growth[direction]} ${direction}`, tone),
+  );
+  return card('Growth', `${growth.from.name} to ${growth.to.name}`, [
+    headline(growthHeadline(growth), DIRECTION_TONES[directionOf(growth.points)]),
+    chart,
+    pills(moves),
+  ]);
+}
