@@ -1,20 +1,23 @@
+import { takingTurns } from './inTurn';
+
 const PREFIX = 'transom.cache.';
 
+const bytesOf = (text) => new TextEncoder().encode(text).length;
+
 /**
- * The read cache's share of storage. Past `capacity` characters the rows written longest ago go
+ * The read cache's share of storage. Past `capacity` bytes the rows written longest ago go
  * first, those that are `essential` last, so drafts and the outbox always have room.
  */
 export function createCappedStorage(storage, { capacity, essential }) {
   // Row sizes, oldest write first. Read on the first write, not at start-up.
   let sizes;
-  let lastTask = Promise.resolve();
-  const inTurn = (task) => (lastTask = lastTask.catch(() => {}).then(task));
+  const inTurn = takingTurns();
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
   async function measure() {
     const rows = await storage.multiGet(await storedKeys());
-    return new Map(rows.map(([key, text]) => [key, text?.length ?? 0]));
+    return new Map(rows.map(([key, text]) => [key, bytesOf(text)]));
   }
 
   async function drop(keys) {
@@ -33,12 +36,13 @@ export function createCappedStorage(storage, { capacity, essential }) {
   }
 
   async function write(key, text) {
+    const size = bytesOf(text);
     // Android can't read back a row of about 2 MB.
-    if (text.length > capacity / 2) return drop([key]);
+    if (size > capacity / 2) return drop([key]);
     sizes ??= await measure();
     sizes.delete(key);
-    await drop(toEvict(text.length));
-    sizes.set(key, text.length);
+    await drop(toEvict(size));
+    sizes.set(key, size);
     return storage.setItem(key, text);
   }
 

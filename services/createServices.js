@@ -11,6 +11,7 @@ import { createSavedRecords } from './savedRecords';
 import { createSender } from './sendQueued';
 import { createSession } from './session';
 import { forgetSharedPdfs } from './sharePdf';
+import { isDraft } from './storedShapes';
 
 /** Wires up everything that the screens use. An entry point hands in the PushService. */
 export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage }) {
@@ -42,7 +43,7 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
   const cache = createReadCache({ storage, version, call, currentScope: session.scope });
   const photos = createPhotos(call);
   const minimumVersion = createMinimumVersion({ storage, request });
-  const drafts = createSavedRecords(storage, 'transom.draft.', ({ key, values }) => key && values);
+  const drafts = createSavedRecords(storage, 'transom.draft.', isDraft);
   const outbox = createOutbox({
     storage,
     currentUid: () => session.current()?.profile.uid,
@@ -53,7 +54,7 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
   const dropSentPhotos = () =>
     photos.unsent.keepOnly([
       ...drafts.all().flatMap(({ values }) => values.attachmentIds ?? []),
-      ...outbox.all().flatMap(({ photoIds }) => photoIds),
+      ...outbox.photoIds(),
     ]);
 
   /** The app may have been killed between queueing a new record and dropping its draft. */

@@ -1,15 +1,6 @@
+import { takingTurns } from './inTurn';
 import { createSavedRecords } from './savedRecords';
-
-const isWhole = ({ key, uid, environmentId, kind, recordId, action, body, preview, photoIds }) =>
-  key &&
-  uid &&
-  environmentId &&
-  kind &&
-  recordId &&
-  action &&
-  body &&
-  preview &&
-  Array.isArray(photoIds);
+import { isQueuedItem } from './storedShapes';
 
 /** Trying again can't help with these. Anything else is the network's or the server's bad moment. */
 const isRefusal = ({ status }) =>
@@ -28,86 +19,117 @@ function nextToSend(items) {
   });
 }
 
-/** A record's last items, which the server certainly hasn't stored and so can still be rewritten. */
+/** A record's last items, which are untried or refused and so can still be rewritten. */
 function rewritable(items) {
   const first = items.findIndex(({ tried, refusal }) => !tried || refusal);
   return first < 0 ? [] : items.slice(first);
 }
 
+/** Whether the server may hold an earlier text of a new record, from a try whose answer was lost. */
+const mayBeCreated = ({ action, tried, amends }) => action === 'create' && Boolean(tried || amends);
+
+/** One item in the first one's place, which stands for them all `upTo` the last. */
 function combine([first, ...later]) {
   const last = later[later.length - 1];
-  if (last.action === 'remove') return { ...last, key: first.key };
+  const combined = { ...last, key: first.key, upTo: last.key };
+  if (last.action === 'remove') return combined;
   const body = Object.assign({}, first.body, ...later.map((item) => item.body));
   // The edits still start from the first one's version, unless the author has seen the conflict.
   if (!isConflict(first)) body.version = first.body.version;
   const preview = { ...last.preview, version: (body.version ?? 0) + 1 };
-  return { ...last, key: first.key, action: first.action, body, preview };
+  // Editing takes back a refused removal, of a record that the server may or may not hold.
+  const action = first.action === 'remove' ? 'create' : first.action;
+  return { ...combined, action, body, preview, amends: mayBeCreated({ ...first, action }) };
 }
+
+/** The server answers a repeated create without reading it, so the new text follows as an edit. */
+const amendmentOf = ({ amends, ...item }) => ({
+  ...item,
+  action: 'edit',
+  body: { ...item.body, version: 1 },
+});
 
 /**
  * The one queue for everything written on the phone. An item is saved before it is shown as queued,
  * and removed only once the server has it. `send(item)` delivers one as the signed-in user.
  */
 export function createOutbox({ storage, currentUid, send, onSettled }) {
-  const saved = createSavedRecords(storage, 'transom.outbox.', isWhole);
+  const saved = createSavedRecords(storage, 'transom.outbox.', isQueuedItem);
+  // Each change reads the queue and then saves it, so none may start while another is saving.
+  const inTurn = takingTurns();
+  const arriving = new Set();
   const inOrder = () => saved.all().sort((a, b) => a.key - b.key);
   const ofRecord = ({ uid, kind, recordId }) =>
     inOrder().filter(
       (item) => item.uid === uid && item.kind === kind && item.recordId === recordId,
     );
-  const removeAll = (items) => Promise.all(items.map(({ key }) => saved.remove(key)));
+  const removeAll = (items) => saved.remove(...items.map(({ key }) => key));
 
-  /** Queues `{ uid, environmentId, kind, recordId, parentId, action, body, photoIds, preview }`. */
-  async function add(write) {
-    const key = Math.max(Date.now(), ...saved.all().map((item) => item.key + 1));
+  async function load() {
+    await saved.load();
+    // The app may have been killed between saving a combined item and dropping its parts.
+    const isReplaced = (item) =>
+      ofRecord(item).some(({ key, upTo }) => key < item.key && item.key <= upTo);
+    removeAll(saved.all().filter(isReplaced)).catch(() => {});
+  }
+
+  async function enqueue(write) {
+    const key = Math.max(Date.now(), ...saved.all().map((item) => (item.upTo ?? item.key) + 1));
     const item = { photoIds: [], ...write, key, tried: false, refusal: null };
     const earlier = rewritable(ofRecord(item));
-    if (earlier.length === 0) {
-      await saved.put(key, item).catch((error) => {
-        saved.forget(key);
-        throw error;
-      });
-    } else if (item.action === 'remove' && earlier[0].action === 'create') {
-      await removeAll(earlier);
-    } else {
-      await Promise.all([
-        saved.put(earlier[0].key, combine([...earlier, item])),
-        removeAll(earlier.slice(1)),
-      ]);
+    const [first, ...later] = earlier;
+    if (!first) return saved.commit(key, item);
+    if (item.action === 'remove' && first.action === 'create' && !mayBeCreated(first)) {
+      return removeAll(earlier);
     }
+    await saved.commit(first.key, combine([...earlier, item]));
+    return removeAll(later);
   }
+
+  /** Marked before it is sent: from then on the server may have it, even if no answer ever comes. */
+  async function takeNext() {
+    const item = nextToSend(inOrder().filter(({ uid }) => uid === currentUid()));
+    if (item && !item.tried) await saved.commit(item.key, { ...item, tried: true });
+    return item && saved.get(item.key);
+  }
+
+  /** Unless its author has discarded it. A mark that can't be saved only means one more try. */
+  const mark = (key, marked) =>
+    inTurn(() => saved.get(key) && saved.put(key, marked(saved.get(key))).catch(() => {}));
 
   async function deliver(item) {
-    // Marked first: from here on the server may have it, even if no answer ever comes.
-    if (!item.tried) await saved.put(item.key, { ...item, tried: true });
-    const failure = await send(item).then(
-      () => null,
-      (error) => error,
-    );
-    if (failure && !isRefusal(failure)) throw failure;
-    const outcome = failure
-      ? { refusal: { code: failure.code, message: failure.message } }
-      : { stored: true };
-    // Its author may have discarded it meanwhile.
-    if (saved.get(item.key)) await saved.put(item.key, { ...item, tried: true, ...outcome });
+    try {
+      if (!item.stored) await send(item);
+    } catch (failure) {
+      if (!isRefusal(failure)) throw failure;
+      const refusal = { code: failure.code, message: failure.message };
+      await mark(item.key, (queued) => ({ ...queued, refusal }));
+      return onSettled();
+    }
+    if (item.amends) return mark(item.key, amendmentOf);
+    await mark(item.key, (queued) => ({ ...queued, stored: true }));
     // Screens are read again before the item leaves them, so nothing blinks out of sight.
     await onSettled();
-    if (!failure) await saved.remove(item.key);
+    return inTurn(() => removeAll([item]));
   }
 
-  const next = () => nextToSend(inOrder().filter(({ uid }) => uid === currentUid()));
-
   async function deliverAll() {
-    for (let item = next(); item; item = next()) await deliver(item);
+    for (let item; (item = await inTurn(takeNext));) await deliver(item);
   }
 
   let flushing = null;
 
   return {
     store: saved.store,
-    load: saved.load,
+    load,
     all: inOrder,
-    add,
+    photoIds: () => [...arriving, ...saved.all()].flatMap(({ photoIds = [] }) => photoIds),
+
+    /** Queues `{ uid, environmentId, kind, recordId, parentId, action, body, photoIds, preview }`. */
+    add(write) {
+      arriving.add(write);
+      return inTurn(() => enqueue(write)).finally(() => arriving.delete(write));
+    },
 
     /** Sends what it can, in order, and stops at the first failure that a later try might not meet. */
     flush() {
@@ -117,11 +139,11 @@ export function createOutbox({ storage, currentUid, send, onSettled }) {
       return flushing;
     },
 
-    retry: (item) => saved.put(item.key, { ...saved.get(item.key), refusal: null }),
+    retry: (item) => mark(item.key, (queued) => ({ ...queued, refusal: null })),
 
     /** Drops an item, and the later changes to the same record. */
-    discard: (item) => removeAll(ofRecord(item).filter(({ key }) => key >= item.key)),
+    discard: (item) => inTurn(() => removeAll(ofRecord(item).filter(({ key }) => key >= item.key))),
 
-    discardAllOf: (uid) => removeAll(saved.all().filter((item) => item.uid === uid)),
+    discardAllOf: (uid) => inTurn(() => removeAll(saved.all().filter((item) => item.uid === uid))),
   };
 }

@@ -14,15 +14,10 @@ function parsed(text) {
  */
 export function createSavedRecords(storage, prefix, isWhole) {
   const store = createStore(() => ({}));
-
-  function forget(key) {
-    const { [key]: removed, ...rest } = store.getState();
-    store.setState(rest, true);
-  }
+  const write = (key, record) => storage.setItem(prefix + key, JSON.stringify(record));
 
   return {
     store,
-    forget,
     get: (key) => store.getState()[key],
     all: () => Object.values(store.getState()),
 
@@ -36,12 +31,21 @@ export function createSavedRecords(storage, prefix, isWhole) {
     /** The record is in memory at once. The promise says whether it was also saved. */
     async put(key, record) {
       store.setState({ [key]: record });
-      await storage.setItem(prefix + key, JSON.stringify(record));
+      await write(key, record);
     },
 
-    async remove(key) {
-      forget(key);
-      await storage.removeItem(prefix + key);
+    /** The record is in memory only once it is saved. */
+    async commit(key, record) {
+      await write(key, record);
+      store.setState({ [key]: record });
+    },
+
+    async remove(...keys) {
+      if (keys.length === 0) return;
+      const rest = { ...store.getState() };
+      keys.forEach((key) => delete rest[key]);
+      store.setState(rest, true);
+      await storage.multiRemove(keys.map((key) => prefix + key));
     },
   };
 }

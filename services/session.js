@@ -1,5 +1,6 @@
 import { ROUTES } from '@/config/routes';
 import { createSavedRecords } from './savedRecords';
+import { isEndedSession, isSession } from './storedShapes';
 
 const CURRENT = 'current';
 
@@ -12,17 +13,11 @@ function environmentFor({ environmentIds }, wanted) {
   return environmentIds.length === 1 ? environmentIds[0] : null;
 }
 
-const isWhole = ({ token, profile }) =>
-  token &&
-  profile?.uid &&
-  Array.isArray(profile.environments) &&
-  Array.isArray(profile.environmentIds);
-
 /** Who is signed in, and where. `onLeave` runs whenever what was read must be forgotten. */
 export function createSession({ storage, request, onLeave }) {
-  const saved = createSavedRecords(storage, 'transom.session.', isWhole);
+  const saved = createSavedRecords(storage, 'transom.session.', isSession);
   // Tokens signed out of without a connection, which the server has yet to hear about.
-  const ended = createSavedRecords(storage, 'transom.ended.', ({ token }) => token);
+  const ended = createSavedRecords(storage, 'transom.ended.', isEndedSession);
   const current = () => saved.get(CURRENT) ?? null;
 
   function become(next) {
