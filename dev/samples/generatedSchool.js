@@ -1,4 +1,5 @@
 // A school of any size, for the benchmark. Its rooms retell Riverbend's stories with new children.
+import { teacherEmail } from './generator/roomRows.js';
 import { loadSchool, writeSchool } from './schoolFiles.js';
 import { RIVERBEND } from './schools/riverbend.js';
 
@@ -36,5 +37,6 @@ export async function writeGeneratedSchool(folder, options) {
 export async function loadGeneratedSchool(db, options) {
   const { school, principalEmail, coachEmail } = describeSchool(options);
   await loadSchool(db, school);
-  return { environmentId: school.id, principalEmail, coachEmail };
+  const teacherOf = (room) => teacherEmail(room, school.mailDomain);
+  return { environmentId: school.id, principalEmail, coachEmail, teacherOf };
 }
