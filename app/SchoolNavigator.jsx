@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { SideRail, TabBar } from '@/components/pages/TabBar';
@@ -21,7 +21,7 @@ import { RecoveryScreen } from './auth/RecoveryScreen';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Pages = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
