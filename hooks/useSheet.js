@@ -1,7 +1,9 @@
-import { cloneElement, useState } from 'react';
+import { cloneElement, useContext, useState } from 'react';
+import { SheetHostContext } from '@/contexts/SheetHostContext';
 
 /** Gives the open sheet to render, and `open(<SomeSheet />)`, which supplies its `onClose`. */
 export function useSheet() {
   const [sheet, open] = useState(null);
-  return [sheet && cloneElement(sheet, { onClose: () => open(null) }), open];
+  const openInHost = useContext(SheetHostContext);
+  return [sheet && cloneElement(sheet, { onClose: () => open(null) }), openInHost ?? open];
 }

@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from '../Button';
 import { Line, Stack } from '../Flow';
 import { Text } from '../Text';
-import { Toasts } from '../Toasts';
+import { SheetWindow } from './SheetWindow';
 
 /**
  * A bottom sheet, open while it is rendered. It steps aside while a screen it opened is on top.
@@ -16,16 +15,7 @@ export function Sheet({ title, subtitle, onClose, footer, list, children }) {
   const { twoColumns } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={useIsFocused()}
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetWindow title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, twoColumns && styles.centered]}
@@ -69,8 +59,7 @@ export function Sheet({ title, subtitle, onClose, footer, list, children }) {
           )}
         </View>
       </KeyboardAvoidingView>
-      <Toasts />
-    </Modal>
+    </SheetWindow>
   );
 }
 
