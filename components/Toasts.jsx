@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { color, radius, shadow, space } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -39,7 +40,9 @@ export function Toasts() {
     <Toast
       config={KINDS}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_BARS}
+      // The library avoids the keyboard on iOS only.
+      avoidKeyboard={false}
+      bottomOffset={useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_BARS}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { color, space } from '@/constants/theme';
 import { Icon } from '../Icon';
 import { Tap } from '../Tap';
@@ -14,11 +14,16 @@ export function PickerField({
   problem,
   onPress,
 }) {
+  function open() {
+    // It would cover the picker.
+    Keyboard.dismiss();
+    onPress();
+  }
   return (
     <Labelled label={label} problem={problem}>
       <Tap
         label={`${label}: ${shown || placeholder}`}
-        onPress={onPress}
+        onPress={open}
         style={[fieldBox, styles.picker]}
       >
         <Text kind={shown ? 'body' : 'quiet'} fills>

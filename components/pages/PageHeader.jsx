@@ -67,6 +67,7 @@ export function HeaderTabs({ tint, subtitle, tabs: { names, chosen, onChoose } }
       ) : null}
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.grows}
       >

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, shadow, space } from '@/constants/theme';
 import { useViewer } from '@/contexts/ViewerContext';
@@ -60,7 +67,12 @@ export function TabPage({
   const { gutter, cardColumns, twoColumns } = useLayout();
   const across = columns ?? cardColumns;
   return (
-    <View style={styles.page}>
+    // A list adjusts its own keyboard insets on iOS only.
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      style={styles.page}
+    >
       <StatusInk style="dark" />
       <View style={{ height: top, backgroundColor: color.blob }} />
       <FlatList
@@ -98,7 +110,7 @@ export function TabPage({
         }}
       />
       {!twoColumns && action && <View style={styles.floating}>{action}</View>}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
