@@ -6,6 +6,7 @@ import { Line } from '@/components/Flow';
 import { Field } from '@/components/forms/Field';
 import { Text } from '@/components/Text';
 import { fontSize } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useSignIn } from '@/hooks/useSignIn';
 
 function EmailStep({ email, typeEmail, sendCode, retry, busy, problem }) {
@@ -33,6 +34,7 @@ function EmailStep({ email, typeEmail, sendCode, retry, busy, problem }) {
 }
 
 function CodeStep({ sentTo, code, typeCode, verify, sendCode, changeEmail, retry, busy, problem }) {
+  useBackButton(changeEmail);
   return (
     <>
       <Text centered>

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -14,12 +14,14 @@ export function DateField({ label, mode = 'date', value, onChange, problem }) {
   const [open, setOpen] = useState(false);
   const { stored, shown, icon } = MODES[mode];
   const picked = moment(value, stored);
-
-  function pick(event, date) {
-    // Android's picker is a dialog that has just closed; the iPhone's wheels stay in the form.
-    if (Platform.OS === 'android') setOpen(false);
-    onChange(moment(date).format(stored));
-  }
+  const picker = {
+    mode,
+    value: picked.toDate(),
+    onValueChange: (event, date) => onChange(moment(date).format(stored)),
+  };
+  // As a component, Android's dialog would drop the user's choice each time the form rendered.
+  const press = () =>
+    Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!open);
 
   return (
     <View>
@@ -28,17 +30,9 @@ export function DateField({ label, mode = 'date', value, onChange, problem }) {
         shown={picked.format(shown)}
         icon={icon}
         problem={problem}
-        onPress={() => setOpen(!open)}
+        onPress={press}
       />
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          value={picked.toDate()}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {open && <DateTimePicker {...picker} display="spinner" />}
     </View>
   );
 }
