@@ -34,11 +34,16 @@ async function choose(source, most) {
 
 /** iPhones give HEIC, and a full-size picture is slow to send from a classroom. */
 async function asJpeg({ uri, width, height }) {
-  const image = ImageManipulator.manipulate(uri);
+  const editing = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) {
-    image.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+    editing.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   }
-  return (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const image = await editing.renderAsync();
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  // Ten decoded pictures left to the garbage collector can exhaust a phone's memory.
+  editing.release();
+  image.release();
+  return jpeg;
 }
 
 export function createPhotos(call) {
@@ -52,7 +57,9 @@ export function createPhotos(call) {
     /** Opens the camera or gallery, and calls `onKept` with the id of each photo once it is safe. */
     async pick(source, most, onKept) {
       for (const asset of (await choose(source, most)).slice(0, most)) {
-        if (asset.fileSize > LIMITS.photoBytes) throw new Error(PHOTO_TOO_LARGE);
+        // Nobody can make their camera's picture smaller, and it is about to be shrunk.
+        const tooLarge = source !== 'camera' && asset.fileSize > LIMITS.photoBytes;
+        if (tooLarge) throw new Error(PHOTO_TOO_LARGE);
         const { uri } = await asJpeg(asset).catch(notAPhoto);
         const id = newId();
         await unsent.keepFile(id, uri);
