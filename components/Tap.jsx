@@ -2,11 +2,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '@/constants/theme';
 
 /** Anything that can be pressed. Without `onPress` it is a plain view. */
-export function Tap({ onPress, label, role = 'button', style, ...props }) {
+export function Tap({ onPress, label, style, ...props }) {
   if (!onPress) return <View style={style} {...props} />;
   return (
     <Pressable
-      role={role}
+      role="button"
       aria-label={label}
       onPress={() => onPress()}
       style={({ pressed, hovered }) => [

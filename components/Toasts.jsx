@@ -7,19 +7,20 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-function Message({ icon, accent, toast: { text1, isVisible, hide, onPress } }) {
+function Message({ icon, accent, opens, toast: { text1, isVisible, hide, onPress } }) {
   function press() {
     hide();
     onPress();
   }
   return (
-    <View role="alert" style={styles.place}>
+    <View role="alert" style={[styles.place, !opens && styles.inert]}>
       {isVisible && (
-        <Tap onPress={press} style={styles.toast}>
+        <Tap onPress={opens && press} style={styles.toast}>
           <Icon name={icon} size={22} color={accent} />
           <Text kind="label" color={color.white}>
             {text1}
           </Text>
+          {opens && <Icon name="chevron-forward" color={color.white} />}
         </Tap>
       )}
     </View>
@@ -29,7 +30,7 @@ function Message({ icon, accent, toast: { text1, isVisible, hide, onPress } }) {
 const KINDS = {
   success: (toast) => <Message icon="checkmark-circle" accent={color.leaf} toast={toast} />,
   error: (toast) => <Message icon="alert-circle" accent={color.button} toast={toast} />,
-  info: (toast) => <Message icon="notifications" accent={color.sky} toast={toast} />,
+  info: (toast) => <Message opens icon="notifications" accent={color.sky} toast={toast} />,
 };
 
 // Clear of the tab bar and of a page's buttons.
@@ -49,6 +50,7 @@ export function Toasts() {
 
 const styles = StyleSheet.create({
   place: { maxWidth: 480, marginHorizontal: space.lg },
+  inert: { pointerEvents: 'none' },
   toast: {
     ...shadow.floating,
     flexDirection: 'row',

@@ -7,21 +7,29 @@ const CLEARANCE = radius.bar + space.md;
 function createJumps() {
   const places = new Map();
   let scroller;
+  let wanted;
+
+  // The wanted place may not be rendered yet. Once it is, a frame lets it be laid out.
+  function jumpIfThere() {
+    const view = places.get(wanted);
+    if (!view) return;
+    wanted = null;
+    const scroll = (x, y) => scroller?.scrollTo({ y: y - CLEARANCE });
+    requestAnimationFrame(() => scroller && view.measureLayout(scroller.getInnerViewRef(), scroll));
+  }
+
   return {
     attach(view) {
       scroller = view;
     },
-    place: (name) => (view) => void places.set(name, view),
+    place: (name) => (view) => {
+      places.set(name, view);
+      jumpIfThere();
+    },
     toTop: () => scroller?.scrollTo({ y: 0, animated: false }),
     to(name) {
-      // A frame later, so a place that has only just been shown is laid out.
-      requestAnimationFrame(() =>
-        places
-          .get(name)
-          ?.measureLayout(scroller.getInnerViewRef(), (x, y) =>
-            scroller?.scrollTo({ y: y - CLEARANCE }),
-          ),
-      );
+      wanted = name;
+      jumpIfThere();
     },
   };
 }

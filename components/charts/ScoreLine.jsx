@@ -47,7 +47,7 @@ export function ScoreLine({ label, points }) {
         </Text>
       ))}
       <View onLayout={onLayout} style={styles.plot}>
-        <Svg width={width} height={HEIGHT + 8} style={styles.drawing}>
+        <Svg aria-hidden width={width} height={HEIGHT + 8} style={styles.drawing}>
           <Path d={`M0 ${HEADROOM}H${width}`} stroke={color.page} strokeDasharray="3 4" />
           <Polygon
             points={`${dots[0][0]},${HEIGHT} ${dots.join(' ')} ${dots[dots.length - 1][0]},${HEIGHT}`}

@@ -70,6 +70,23 @@ test('a school’s own questions are asked, and a walkthrough outlives them', as
   });
 });
 
+test('a draft keeps the school’s questions it began with when they are rewritten', async () => {
+  const school = await addSchool(server);
+  await school.import('questions', 'stage,question,required', '2,What is on the easel?,yes');
+  const [asked] = await itemsOf(school.principal, '/questions?stage=2');
+  await school.import(
+    'questions',
+    'stage,question,required,remove',
+    '2,What is on the easel?,,yes',
+    '2,Who is reading?,yes,',
+  );
+  const draft = (answer) => ({ stage: 2, partB: [{ ...asked, questionId: asked.id, answer }] });
+  assertLike(await tryToAdd(school, 'walkthroughs', draft('')), { status: 422 });
+  assertLike(await add(school, 'walkthroughs', draft('A poem')), {
+    partB: [{ text: 'What is on the easel?', answer: 'A poem' }],
+  });
+});
+
 test('the room’s FOI is from the latest observed, not the latest sent', async () => {
   const school = await addSchool(server);
   await add(school, 'walkthroughs', { partA: HIGH, observedAt: hoursFromNow(-1) });
