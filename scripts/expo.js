@@ -1,7 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { precompress } from './precompress.js';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -24,11 +26,14 @@ export const startExpo = (args, { env, ...options } = {}) =>
 
 /** Exports a production bundle. `output` is relative to the project's folder. */
 export async function exportApp({ project = '.', platform, output, ...options }) {
+  // The web build talks to the server that serves it, whatever address the phones are given.
+  const env = platform === 'web' && { EXPO_PUBLIC_API_URL: '' };
   // Without --clear, an earlier version number and API address would stay in the bundle.
   const expo = startExpo(
     ['export', '--clear', '--platform', platform, '--output-dir', output, project],
-    options,
+    { ...options, env },
   );
   const [status] = await once(expo, 'exit');
   if (status !== 0) throw new Error(`The ${platform} export failed.`);
+  if (platform === 'web') await precompress(join(ROOT, project, output));
 }

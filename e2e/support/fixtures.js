@@ -3,9 +3,10 @@ import { createMailer } from '@transom/server/account/mail';
 import { loadSampleActivity } from '../../dev/samples/activity/index.js';
 import { loadSamples } from '../../dev/samples/loadSamples.js';
 import { startMailListener } from '../../dev/standIns/mailListener.js';
+import { buildFolder } from '../../dev/testing/builds.js';
 import { startTestServer } from '../../dev/testing/testServer.js';
 import { addSchool } from '../../server/test/support/school.js';
-import { webRootOf } from './builds.js';
+import { PROJECTS } from './builds.js';
 import { phoneFor } from './phone.js';
 
 export { expect };
@@ -18,7 +19,7 @@ export const test = base.extend({
     const codes = [];
     const mail = await startMailListener({ onCode: ({ code }) => codes.push(code) });
     const mailer = createMailer({ SMTP_URL: mail.url, MAIL_FROM: 'transom@example.org' });
-    const server = await startTestServer({ mailer, webRoot: webRootOf(entry) });
+    const server = await startTestServer({ mailer, webRoot: buildFolder(PROJECTS[entry]) });
     await provide({
       ...server,
       codes,
