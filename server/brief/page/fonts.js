@@ -16,10 +16,9 @@ function load(family, cut) {
   const covers = (word) =>
     !RIGHT_TO_LEFT.test(word) &&
     [...word].every((letter) => font.hasGlyphForCodePoint(letter.codePointAt(0)));
-  // At size 1, and without kerning, which makes too little difference to be worth a layout.
   const advanceOf = (letter) => font.glyphForCodePoint(letter.codePointAt(0)).advanceWidth;
-  const widthOf = (words) => sum([...words].map(advanceOf)) / font.unitsPerEm;
-  return { name, bytes, covers, widthOf };
+  const emsOf = (words) => sum([...words].map(advanceOf)) / font.unitsPerEm;
+  return { name, bytes, covers, emsOf };
 }
 
 // Nunito has the Vietnamese, Central European and Cyrillic letters that Fredoka lacks.

@@ -25,7 +25,7 @@ export const text = (words, style) => (sheet, width) => {
   const { size, weight, color = COLOR.ink, leading = 1.27, align = 'left', lines } = style;
   const { font, printable, complete } = typeset(String(words), weight);
   sheet.hasUnprintable ||= !complete;
-  const widthOf = (line) => font.widthOf(line.trimEnd()) * size;
+  const widthOf = (line) => font.emsOf(line.trimEnd()) * size;
   const wrapped = wrap(printable, (line) => widthOf(line) <= width, lines ?? sheet.mostLines);
 
   return {
@@ -40,7 +40,8 @@ export const text = (words, style) => (sheet, width) => {
           lineBreak: false,
           baseline: 'alphabetic',
           // Fredoka's handling of "fi" garbles every f and i when the text is copied or read aloud.
-          features: { ccmp: false },
+          // Kerning would take most of a brief's time.
+          features: { ccmp: false, kern: false },
         });
       });
     },
