@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { APP_ROLES } from '@transom/domain/roles';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Boundary } from '@/components/states/Boundary';
 import { Toasts } from '@/components/Toasts';
@@ -38,6 +38,8 @@ function Entrance() {
 
 export function App({ services }) {
   const ready = useStartUp(services);
+  // Toasts bring the animation library, which the first screen needn't wait for.
+  const drawn = useDeferredValue(ready);
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.cache.client}>
@@ -45,7 +47,7 @@ export function App({ services }) {
           <Boundary fallback={(retry) => <RecoveryScreen onRetry={retry} />}>
             {ready && <Entrance />}
           </Boundary>
-          <Toasts />
+          {drawn && <Toasts />}
         </SafeAreaProvider>
       </QueryClientProvider>
     </ServicesContext>

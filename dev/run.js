@@ -23,8 +23,12 @@ async function loadSamplesOnce(app, databaseUrl) {
       hasSamples: schools.some(({ id }) => SAMPLE_ENVIRONMENT_IDS.includes(id)),
     };
   console.log('Loading the sample schools…');
+  // Stopping halfway would leave half the samples for good.
+  const holdOn = () => console.log('One moment: the samples are nearly in.');
+  process.on('SIGINT', holdOn);
   await loadSamples(app.db);
   await loadSampleActivity(app);
+  process.off('SIGINT', holdOn);
   return { databaseUrl, hasSamples: true };
 }
 

@@ -120,12 +120,19 @@ test('an incident is queued offline, while decisions wait for a connection', asy
   expect(await school.principal.get(request.path)).toMatchObject({ state: 'pending' });
 });
 
-test('an edit that meets a newer one keeps both texts', async ({ phone, school }) => {
-  const { path } = await add(school, 'notes');
+test('an edit that meets a newer one keeps both texts, and undoes nothing else', async ({
+  phone,
+  school,
+}) => {
+  const { path } = await add(school, 'notes', { visibility: 'public' });
+  const elsewhere = {
+    visibility: 'private',
+    attachmentIds: [(await add(school, 'attachments')).id],
+  };
   await phone.open(path, school.principal);
   await phone.tap('Edit');
   await phone.type('Note', 'Written on the phone');
-  await school.principal.patch(path, { body: 'Written at the desk' });
+  await school.principal.patch(path, { ...elsewhere, body: 'Written at the desk' });
   await phone.tap('Save note');
   await expect(phone.text('Not sent')).toBeVisible();
   await expect(phone.text('Written on the phone')).toBeVisible();
@@ -140,6 +147,51 @@ test('an edit that meets a newer one keeps both texts', async ({ phone, school }
   await phone.tap('Save note');
   await expect
     .poll(() => school.principal.get(path))
-    .toMatchObject({ body: 'Written on the phone\n\nWritten at the desk' });
+    .toMatchObject({ ...elsewhere, body: 'Written on the phone\n\nWritten at the desk' });
   await expect(phone.text('Not sent')).toHaveCount(0);
+});
+
+test('a photo and then an edit of one observation, both offline, both arrive', async ({
+  phone,
+  school,
+}) => {
+  const { path } = await add(school, 'observations');
+  await phone.open(path, school.principal);
+  await expect(phone.card('Request')).toBeVisible();
+  await phone.loseSignal();
+  await phone.attach(await picture().jpeg().toBuffer());
+  await expect(phone.card('Photos')).toContainText('Queued');
+  await phone.tap('Edit');
+  await phone.type('What do you want to observe?', 'Watch snack time');
+  await phone.tap('Save observation');
+  await phone.regainSignal();
+  await expect
+    .poll(() => school.principal.get(path))
+    .toMatchObject({ request: 'Watch snack time', attachmentIds: [expect.any(String)] });
+});
+
+test('a draft left for weeks doesn’t backdate today’s record', async ({ page, phone, school }) => {
+  const walkthroughForm = `/write/walkthrough?classroomId=${school.rooms.Maple}`;
+  const incidentForm = `/write/incident?studentId=${school.children['0106']}`;
+  const now = new Date();
+  await page.clock.setFixedTime(now - 21 * 24 * 3_600_000);
+  await phone.open(walkthroughForm, school.principal);
+  await phone.rate({ Time: 3 });
+  await phone.open(incidentForm);
+  await phone.choose('Tantrum');
+
+  await page.clock.setFixedTime(now);
+  await phone.type('What did the child do?', 'Lay on the floor');
+  await phone.tap('Save incident');
+  await expect
+    .poll(() => itemsOf(school.principal, '/incidents'))
+    .toMatchObject([{ at: now.toISOString() }]);
+  await phone.open(walkthroughForm);
+  await phone.rate({ Environment: 0, Materials: 0, Instruction: 0, Interactions: 0 });
+  await phone.answerRequired();
+  await phone.tab('Review');
+  await phone.tap('Submit walkthrough');
+  await expect
+    .poll(() => itemsOf(school.principal, '/walkthroughs'))
+    .toMatchObject([{ observedAt: now.toISOString() }]);
 });

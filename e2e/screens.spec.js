@@ -156,7 +156,8 @@ test('a screen loads with one request, and a failed load offers Retry', async ({
     'request',
     (request) => request.resourceType() === 'fetch' && asked.push(new URL(request.url()).pathname),
   );
-  const isForScreen = (path) => !/^\/(app\/|config|me|notifications)/.test(path);
+  // The others are made once at launch.
+  const isForScreen = (path) => !/^\/(app\/|config|me|notifications|dashboard)/.test(path);
   const room = `/classrooms/${school.rooms.Maple}`;
   const child = `/students/${school.children['0106']}`;
   for (const [path, card, route = path] of [
@@ -170,12 +171,12 @@ test('a screen loads with one request, and a failed load offers Retry', async ({
     expect(asked.splice(0).filter(isForScreen)).toEqual([route]);
   }
 
-  await page.route('**/dashboard', (route) =>
-    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try again soon.' } }),
-  );
-  await phone.open('/');
+  const unavailable = { status: 503, json: { code: 'unavailable', message: 'Try again soon.' } };
+  await page.route('**/walkthroughs?mine=true', (route) => route.fulfill(unavailable), {
+    times: 1,
+  });
+  await phone.open('/walkthroughs');
   await expect(phone.heading('This couldn’t be loaded')).toBeVisible();
-  await page.unroute('**/dashboard');
   await phone.tap('Retry');
-  await expect(phone.button(/^Maple/)).toBeVisible();
+  await expect(phone.heading('No walkthroughs yet')).toBeVisible();
 });

@@ -53,21 +53,19 @@ const BLANK_INCIDENT = {
 export function useIncidentForm({ id, studentId }) {
   const viewer = useViewer();
   const queue = useQueue('incident');
-  const [openedAt] = useState(() => new Date().toISOString());
   const original = useRecordWithUnsent('incident', ROUTES.incidents, id);
   const draft = useDraft(
     `incident/${id ?? studentId ?? 'new'}`,
-    original.formValues(BLANK_INCIDENT, { studentId, at: openedAt }),
+    original.formValues(BLANK_INCIDENT, { studentId }),
     incidentProblems,
   );
   const { child, picker } = useChildChoice(draft);
 
-  function save(body) {
-    const { studentName = child?.name ?? 'Child', classroomName = child?.classroomName } =
-      original.data ?? {};
+  function save(values) {
+    const body = { ...values, at: values.at ?? new Date().toISOString() };
     const shown = {
-      studentName,
-      classroomName,
+      studentName: original.data?.studentName ?? child?.name ?? 'Child',
+      classroomName: original.data?.classroomName ?? child?.classroomName,
       recordedBy: viewer.uid,
       recordedByName: viewer.name,
     };
@@ -91,5 +89,7 @@ export function useRequestForm({ studentId = null }, onSent) {
       draft.discard();
     },
   });
-  return { draft, send, picker: useChildChoice(draft).picker };
+  // Without the draft's id: after a lost answer, a changed draft must not pass for the first one.
+  const save = ({ id, ...request }) => send.run(request);
+  return { draft, send, save, picker: useChildChoice(draft).picker };
 }

@@ -9,11 +9,13 @@ import { useRead } from './useRead';
 
 // Long enough for the dashboard to be drawn and read first.
 const QUIET_MS = 800;
+// Start-up asks for the dashboard a moment before this screen does.
+const JUST_READ_MS = 1000;
 
 /** `onQuiet` runs once the dashboard is up, for work that can wait. */
 export function useDashboard(onQuiet) {
   const services = useServices();
-  const read = useRead(ROUTES.dashboard);
+  const read = useRead(ROUTES.dashboard, { staleTime: JUST_READ_MS });
   const [program, setProgram] = useState(null);
   const [order, setOrder] = useState('attention');
   const [search, setSearch] = useState('');

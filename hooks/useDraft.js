@@ -15,7 +15,8 @@ export function useSavedDraft(name) {
 
 /**
  * A form's values, saved at every change. `check` is the domain's rule for them; its problems show
- * once `submit` has been tried. A new record gets its id with the first change.
+ * once `submit` has been tried. A new record gets its id with the first change, and an edit lists the
+ * fields that were `edited`.
  */
 export function useDraft(name, initial, check) {
   const { drafts } = useServices();
@@ -31,7 +32,9 @@ export function useDraft(name, initial, check) {
   /** Takes the changed values, or a function from the latest values to them. */
   async function change(changes) {
     const latest = { id: newId(), ...initial, ...drafts.get(key)?.values };
-    const next = { ...latest, ...(typeof changes === 'function' ? changes(latest) : changes) };
+    const given = typeof changes === 'function' ? changes(latest) : changes;
+    const next = { ...latest, ...given };
+    if (latest.edited) next.edited = [...new Set([...latest.edited, ...Object.keys(given)])];
     const failed = await drafts.put(key, { key, uid, values: next }).then(
       () => false,
       () => true,
@@ -51,8 +54,8 @@ export function useDraft(name, initial, check) {
     setTried(true);
     if (found) return onProblem?.(Object.keys(found)[0]);
     setBusy(true);
-    if (await save(values)) onSaved?.(values);
-    return setBusy(false);
+    // A form on its way out stays busy, so a second tap saves nothing more.
+    return (await save(values)) && onSaved ? onSaved(values) : setBusy(false);
   }
 
   return {

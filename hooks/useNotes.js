@@ -7,7 +7,6 @@ import { useViewer } from '@/contexts/ViewerContext';
 import { useDirectory } from './useDirectory';
 import { useDraft } from './useDraft';
 import { useListWithUnsent, useQueue, useRecordWithUnsent } from './useOutbox';
-import { usePagedRead } from './useRead';
 
 /** The Notes tab. The notes on the phone answer at once, offline too, and the server adds older matches. */
 export function useNotes() {
@@ -16,10 +15,15 @@ export function useNotes() {
   const [search, setSearch] = useState('');
   const latest = useListWithUnsent('note', ROUTES.notes.list());
   const asksServer = Boolean(latest.readMore && (scope || search.trim()));
-  const older = usePagedRead(ROUTES.notes.list({ scope, search: search.trim() }), {
-    enabled: asksServer,
-    ...(asksServer && { persister: undefined, placeholderData: keepPreviousData }),
-  });
+  const older = useListWithUnsent(
+    'note',
+    ROUTES.notes.list({ scope, search: search.trim() }),
+    null,
+    {
+      enabled: asksServer,
+      ...(asksServer && { persister: undefined, placeholderData: keepPreviousData }),
+    },
+  );
 
   const inScope = (note) =>
     ({

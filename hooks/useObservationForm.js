@@ -3,7 +3,7 @@ import { ROUTES } from '@/config/routes';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useClassroom } from './useClassroom';
 import { useDraft } from './useDraft';
-import { useQueue, useRecordWithUnsent } from './useOutbox';
+import { useQueue, useRecordWithUnsent, useUnsent } from './useOutbox';
 
 /** Edits the observation `id`, or else starts one in a room. */
 export function useObservationForm({ id, classroomId }) {
@@ -18,9 +18,18 @@ export function useObservationForm({ id, classroomId }) {
     attachmentIds: [],
     at: null,
   };
+  const start = original.formValues(blank);
+  // Each photo still queued will have made a new version by the time this edit is sent.
+  const queued = useUnsent('photo').filter(
+    ({ unsent }) => unsent.parentId === id && !start.attachmentIds.includes(unsent.recordId),
+  );
+  const withQueued = queued.length > 0 && {
+    version: start.version + queued.length,
+    attachmentIds: [...start.attachmentIds, ...queued.map((photo) => photo.id)],
+  };
   const draft = useDraft(
     `observation/${id ?? classroomId}`,
-    original.formValues(blank),
+    { ...start, ...withQueued },
     observationProblems,
   );
 

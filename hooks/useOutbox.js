@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
 import { isConflict } from '@/services/outbox';
-import { layOver, unsentRecords } from '@/services/unsent';
+import { layOver, unsentRecords, withUnsent } from '@/services/unsent';
 import { toast } from '@/utils/toast';
 import { STORAGE_FULL } from './useDraft';
 import { usePagedRead, useRead } from './useRead';
@@ -27,7 +27,8 @@ export function useQueue(kind) {
   const { outbox, connection } = useServices();
   const { uid, school } = useViewer();
 
-  return async function queue({ body, shown, ...write }, { draft, done } = {}) {
+  return async function queue({ body: values, shown, ...write }, { draft, done } = {}) {
+    const { edited, ...body } = values;
     const item = {
       uid,
       environmentId: school.id,
@@ -35,7 +36,7 @@ export function useQueue(kind) {
       recordId: body.id,
       action: body.version ? 'edit' : 'create',
       body,
-      preview: { ...body, ...shown, version: (body.version ?? 0) + 1 },
+      preview: { ...values, ...shown, version: (body.version ?? 0) + 1 },
       ...write,
     };
     const saved = await outbox.add(item).then(
@@ -73,8 +74,8 @@ export function useRecordWithUnsent(kind, routes, id) {
   const onServer = !unsent?.isNew || unsent.unsent.stored;
   const read = useRead(routes.one(id), { enabled: Boolean(id && onServer) });
   const stored = read.data;
-  const data = unsent ? { ...stored, ...unsent } : stored;
   const conflicted = Boolean(stored && unsent && isConflict(unsent.unsent));
+  const data = unsent ? withUnsent(stored, unsent) : stored;
 
   /** What a form starts from: the fields of `blank`, filled from the record or else from `given`. */
   function formValues(blank, given) {
@@ -85,7 +86,7 @@ export function useRecordWithUnsent(kind, routes, id) {
     // Whoever has seen the other version edits on from that one.
     return {
       ...Object.fromEntries(filled),
-      ...(data && { id, version: (conflicted ? stored : data).version }),
+      ...(data && { id, version: (conflicted ? stored : data).version, edited: data.edited ?? [] }),
     };
   }
 

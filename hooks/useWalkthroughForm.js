@@ -46,10 +46,11 @@ export function useWalkthroughForm({ id, classroomId }) {
   const draft = useDraft(`walkthrough/${id ?? classroomId}`, original.formValues(blank), check);
   const awaited = id ? original.awaited : (!room && profile) || (!questions.data && questions);
 
-  const record = (changesOf) =>
-    draft.change((values) => ({
-      observedAt: values.observedAt ?? new Date().toISOString(),
-      ...changesOf(values),
+  const rate = (domain, rating) =>
+    draft.change(({ partA }) => ({
+      partA: partA.map((entry) => (entry.domain === domain ? { domain, rating } : entry)),
+      // A draft picked up again after weeks describes the room as it was last rated.
+      ...(!id && { observedAt: new Date().toISOString() }),
     }));
 
   function save(values) {
@@ -65,16 +66,13 @@ export function useWalkthroughForm({ id, classroomId }) {
     draft,
     save,
     waitingFor: !draft.changed && awaited,
-    rate: (domain, rating) =>
-      record(({ partA }) => ({
-        partA: partA.map((entry) => (entry.domain === domain ? { domain, rating } : entry)),
-      })),
+    rate,
     answer: (questionId, answer) =>
-      record(({ partB }) => ({
+      draft.change(({ partB }) => ({
         partB: partB.map((asked) =>
           asked.questionId === questionId ? { ...asked, answer } : asked,
         ),
       })),
-    sight: (focusSeen) => record(() => ({ focusSeen })),
+    sight: (focusSeen) => draft.change({ focusSeen }),
   };
 }

@@ -8,9 +8,9 @@ import { DirectoryField } from '@/components/forms/DirectoryField';
 import { Field, Problem } from '@/components/forms/Field';
 import { FormPage } from '@/components/pages/FormPage';
 import { INCIDENT_CHIPS } from '@/constants/labels';
-import { useViewer } from '@/contexts/ViewerContext';
 import { useIncidentForm } from '@/hooks/useBehavior';
 import { useJumps } from '@/hooks/useJumps';
+import { useSchoolClock } from '@/hooks/useSchoolClock';
 
 function ChipsOrWords({ label, options, ...field }) {
   return (
@@ -29,9 +29,9 @@ function ChipsOrWords({ label, options, ...field }) {
 export function IncidentFormScreen({ route: { params = {} }, navigation }) {
   const { original, draft, picker, save } = useIncidentForm(params);
   const { values, problems, change, field } = draft;
-  const { timeZone } = useViewer().school;
+  const { timeZone, now } = useSchoolClock();
   const jumps = useJumps();
-  const [date, time] = wallClock(values.at, timeZone).split('T');
+  const [date, time] = wallClock(values.at ?? now, timeZone).split('T');
   const setClock = (...parts) => change({ at: instantOf(parts.join('T'), timeZone) });
   const submit = () => draft.submit(save, { onSaved: navigation.goBack, onProblem: jumps.to });
 

@@ -8,11 +8,11 @@ import { useRequestForm } from '@/hooks/useBehavior';
 import { useJumps } from '@/hooks/useJumps';
 
 export function RequestFormScreen({ route: { params = {} }, navigation }) {
-  const { draft, send, picker } = useRequestForm(params, ({ id }) =>
+  const { draft, send, save, picker } = useRequestForm(params, ({ id }) =>
     navigation.replace('Request', { id }),
   );
   const jumps = useJumps();
-  const submit = () => draft.submit(send.run, { onProblem: jumps.to });
+  const submit = () => draft.submit(save, { onProblem: jumps.to });
   return (
     <FormPage
       tint="purple"

@@ -23,7 +23,6 @@ export function NoteFormScreen({ route: { params = {} }, navigation }) {
   const keepBoth = (stored) =>
     change({
       body: `${values.body}\n\n${stored.body}`,
-      attachmentIds: [...new Set([...values.attachmentIds, ...stored.attachmentIds])],
     });
   const submit = () => draft.submit(save, { onSaved: navigation.goBack, onProblem: jumps.to });
 

@@ -10,6 +10,8 @@ import { useQueuedItems } from '@/hooks/useOutbox';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
 import { capitalized, dotted } from '@/utils/words';
 
+// These are shown on the screen of the record they belong to.
+const PARTS = ['comment', 'response', 'photo'];
 const ACTION_WORDS = { create: 'New', edit: 'Edited', remove: 'Removed' };
 
 const excerpt = ({ title, body, request, text, studentName, type, classroomName }) =>
@@ -18,11 +20,10 @@ const excerpt = ({ title, body, request, text, studentName, type, classroomName 
 export function UnsentScreen({ navigation }) {
   const items = useQueuedItems();
   const { when } = useSchoolClock();
-  // A comment, a response or a photo is shown on the screen of the record it belongs to.
   const open = ({ kind, recordId, parentId, body }) =>
-    navigation.navigate(capitalized(parentId ? (body.parentType ?? 'observation') : kind), {
-      id: parentId ?? recordId,
-    });
+    PARTS.includes(kind)
+      ? navigation.navigate(capitalized(body.parentType ?? 'observation'), { id: parentId })
+      : navigation.navigate(capitalized(kind), { id: recordId });
 
   return (
     <Page title="Unsent work" subtitle="Kept on this phone until the server has it">

@@ -2,10 +2,12 @@ import { FOI_DOMAINS } from '@transom/domain/fidelity';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { FormPage } from '@/components/pages/FormPage';
+import { Notice } from '@/components/Panel';
 import { FocusQuestion, Question } from '@/components/walkthroughs/Question';
 import { RatingCard } from '@/components/walkthroughs/RatingCard';
 import { WalkthroughAnswers } from '@/components/walkthroughs/WalkthroughAnswers';
 import { useJumps } from '@/hooks/useJumps';
+import { useSchoolClock } from '@/hooks/useSchoolClock';
 import { useWalkthroughForm } from '@/hooks/useWalkthroughForm';
 
 const [PART_A, PART_B, REVIEW] = ['Part A · Ratings', 'Part B · Questions', 'Review'];
@@ -15,6 +17,7 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
   const { values, problems } = draft;
   const [step, setStep] = useState(PART_A);
   const jumps = useJumps();
+  const { when } = useSchoolClock();
 
   function goTo(next) {
     setStep(next);
@@ -67,6 +70,9 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
         ))}
       {step === PART_B && values.focusStrategy && (
         <FocusQuestion strategy={values.focusStrategy} seen={values.focusSeen} onAnswer={sight} />
+      )}
+      {step === REVIEW && values.observedAt && (
+        <Notice icon="time" text={`Observed ${when(values.observedAt)}`} />
       )}
       {step === REVIEW && <WalkthroughAnswers walkthrough={values} />}
     </FormPage>

@@ -1,5 +1,6 @@
 import { counted } from '@transom/domain/text';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
 import { ChoiceRow } from '../Row';
@@ -9,8 +10,8 @@ export function SignOutSheet({ onClose }) {
   const { session, drafts, outbox } = useServices();
   const { uid } = useViewer();
   const [discards, setDiscards] = useState(false);
-  const [ownDrafts, ownItems] = [drafts, outbox].map((saved) =>
-    saved.all().filter((record) => record.uid === uid),
+  const [ownDrafts, ownItems] = [useStore(drafts.store), useStore(outbox.store)].map((saved) =>
+    Object.values(saved).filter((record) => record.uid === uid),
   );
   const unsent = ownDrafts.length + ownItems.length;
 

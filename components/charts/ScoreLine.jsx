@@ -16,7 +16,7 @@ function axisFor(scores) {
   return [low, Math.min(100, Math.max(low + 20, Math.ceil(Math.max(...scores) / 10) * 10))];
 }
 
-/** A score across periods. Each point is `{ name, score, gap }`, where `gap` says why it has no score. */
+/** A score across periods. Each point is `{ name, note, score, gap }`, where `gap` says why it has no score. */
 export function ScoreLine({ label, points }) {
   const [width, onLayout] = useWidth();
   const [low, high] = axisFor(points.map(({ score }) => score).filter(isGiven));
@@ -85,9 +85,10 @@ export function ScoreLine({ label, points }) {
         ))}
       </View>
       <Line gap="none" top>
-        {points.map(({ name }) => (
+        {points.map(({ name, note }) => (
           <Text key={name} kind="small" centered fills>
             {name}
+            {note && <Text kind="tiny">{`\n${note}`}</Text>}
           </Text>
         ))}
       </Line>

@@ -53,8 +53,9 @@ function movers({ growth, children }, direction) {
 export function GrowthCard({ profile, onChoosePeriods, ref }) {
   const { growth, growthState, line, today } = profile;
   const [sheet, open] = useSheet();
-  const points = line.map(({ name, mean, start, scored }) => ({
+  const points = line.map(({ name, mean, meanCount, start, scored }) => ({
     name,
+    note: isGiven(mean) && meanCount < growth?.matched && `${meanCount} of the ${growth.matched}`,
     score: mean,
     gap: start > today ? `Opens ${showDate(start)}` : `${scored} of ${profile.children.length} in`,
   }));

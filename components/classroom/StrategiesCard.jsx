@@ -50,7 +50,8 @@ export function Strategy({ strategy, profile, startsOpen }) {
     >
       <StrategyBody strategy={strategy} group={listed(group)}>
         {isFocus && <Tag icon="locate" text="This is the focus" />}
-        {!isFocus && isPrincipal && (
+        {/* A focus starts from the room's latest figures, not from a pair picked to look back. */}
+        {!isFocus && isPrincipal && !profile.compared.chosen && (
           <TextButton
             snug
             needsConnection

@@ -22,7 +22,8 @@ const LISTS = {
 const NO_CHOICE = { value: null, label: 'None', name: null };
 
 function DirectorySheet({ of, optional, ...choice }) {
-  const { read, [of]: options } = useDirectory();
+  const { read, ...lists } = useDirectory();
+  const options = lists[of];
   const { ask, search, none } = LISTS[of];
   return (
     <ChoiceSheet

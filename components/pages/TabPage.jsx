@@ -52,17 +52,7 @@ function TabHeader({ title, action, read, children }) {
  * A tab: its title and `children` above a virtualized list of cards. `action` is its main button,
  * which a phone keeps within reach of the thumb.
  */
-export function TabPage({
-  title,
-  read,
-  items = read.data,
-  renderItem,
-  empty,
-  skeleton,
-  columns,
-  action,
-  children,
-}) {
+export function TabPage({ title, read, items, renderItem, empty, columns, action, children }) {
   const { top } = useSafeAreaInsets();
   const { gutter, cardColumns, twoColumns } = useLayout();
   const across = columns ?? cardColumns;
@@ -77,9 +67,9 @@ export function TabPage({
       <View style={{ height: top, backgroundColor: color.blob }} />
       <FlatList
         key={across}
-        data={items}
+        data={items ?? read.data}
         numColumns={across}
-        initialNumToRender={6}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
         renderItem={({ item }) => (
@@ -91,9 +81,7 @@ export function TabPage({
           </TabHeader>
         }
         ListEmptyComponent={
-          <View style={styles.cell}>
-            {read.data ? empty : <NotLoaded read={read} skeleton={skeleton} />}
-          </View>
+          <View style={styles.cell}>{read.data ? empty : <NotLoaded read={read} />}</View>
         }
         ListFooterComponent={
           read.readingMore ? (

@@ -5,7 +5,7 @@ import { Grid } from '../Flow';
 import { Loaded } from './Loaded';
 
 /** A paged list inside a page that scrolls already. */
-export function PagedCards({ read, empty, columns, renderItem }) {
+export function PagedCards({ read, empty, renderItem }) {
   const { cardColumns } = useLayout();
   return (
     <Loaded read={read}>
@@ -14,7 +14,7 @@ export function PagedCards({ read, empty, columns, renderItem }) {
           empty
         ) : (
           <>
-            <Grid columns={columns ?? cardColumns}>
+            <Grid columns={cardColumns}>
               {items.map((item) => (
                 <Fragment key={item.id}>{renderItem(item)}</Fragment>
               ))}

@@ -1,4 +1,5 @@
 import { RATING_LABELS } from '@transom/domain/fidelity';
+import { STARTER_SOURCE } from '@transom/domain/library';
 import { RATING_GUIDE } from '@transom/domain/ratingGuide';
 import { StyleSheet } from 'react-native';
 import { color, radius, space } from '@/constants/theme';
@@ -11,7 +12,7 @@ import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 
-const SHORT_LABELS = ['Not yet', 'Beginning', 'Mostly', 'Fully'];
+const SHORT_LABELS = ['Not at all', 'Beginning', 'Mostly', 'Fully'];
 
 export function RatingCard({ domain, rating, problem, onRate, ref }) {
   const [sheet, open] = useSheet();
@@ -24,7 +25,7 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
   const guide = (
     <ChoiceSheet
       title={domain}
-      subtitle={`${asks} · Starter library`}
+      subtitle={`${asks} · ${STARTER_SOURCE}`}
       options={options}
       value={rating}
       onChoose={({ value }) => onRate(domain, value)}

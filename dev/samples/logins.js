@@ -6,7 +6,7 @@ export const SAMPLE_LOGINS = [
     email: 'principal@example.org',
     name: 'Dana Whitfield',
     role: 'principal',
-    about: 'Principal of all three schools',
+    about: 'Principal of three schools; start with Riverbend',
   },
   {
     email: 'second.principal@example.org',

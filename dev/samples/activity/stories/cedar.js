@@ -13,7 +13,7 @@ const ben = aboutChild('Ben Adeyemi', [
   ),
   incident(
     ago(6, '08:25'),
-    ['Withdrawn', 'Drop-off', 'Offered a choice'],
+    ['Shutting down', 'Drop-off', 'Offered a choice'],
     'Kept his coat and backpack on and sat by the window until snack.',
     'Marcus',
   ),

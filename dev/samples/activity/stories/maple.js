@@ -120,7 +120,7 @@ export const MAPLE = inRoom('Maple', [
     absence(ago(17, '08:40'), 'The family is moving house.'),
     incident(
       ago(13, '08:20'),
-      ['Withdrawn', 'Drop-off', 'Talked it through'],
+      ['Shutting down', 'Drop-off', 'Talked it through'],
       'Sat by the cubbies through morning meeting and didn’t want to join.',
     ),
   ]),

@@ -17,7 +17,7 @@ const jonah = aboutChild('Jonah Weiss', [
   ),
   incident(
     ago(10, '13:10'),
-    ['Withdrawn', 'Asked to do a task', 'Offered a choice'],
+    ['Shutting down', 'Asked to do a task', 'Offered a choice'],
     'Pulled up his hood and didn’t answer. Later chose to draw his story first.',
   ),
   request(ago(21, '15:25'), {
