@@ -13,6 +13,7 @@ const UNREACHABLE = {
   code: 'unreachable',
   message: 'Transom can’t reach the server. Check your connection.',
 };
+const TOO_LARGE = { code: 'too_large', message: 'This is larger than the server accepts.' };
 
 function fetchOptions({ method = 'GET', body, form, token, environmentId }) {
   const headers = {};
@@ -20,6 +21,12 @@ function fetchOptions({ method = 'GET', body, form, token, environmentId }) {
   if (environmentId) headers['X-Environment'] = environmentId;
   if (body) headers['Content-Type'] = 'application/json';
   return { method, headers, body: form ?? (body && JSON.stringify(body)) };
+}
+
+async function answerIn(response, { bytes }) {
+  if (response.ok && bytes) return new Uint8Array(await response.arrayBuffer());
+  // A proxy has a size limit of its own, and waiting for a connection won't lift it.
+  return response.status === 413 ? response.json().catch(() => TOO_LARGE) : response.json();
 }
 
 /** Makes the one function through which the app calls the server. */
@@ -34,8 +41,7 @@ export function createRequest({ apiUrl, onReachability, onUnauthorized }) {
         signal: abort.signal,
       });
       const { ok, status } = response;
-      const answer =
-        ok && options.bytes ? new Uint8Array(await response.arrayBuffer()) : await response.json();
+      const answer = await answerIn(response, options);
       // Anything else came from something in between, such as a guest network's login page.
       if (ok || (answer.code && answer.message)) return { ok, status, answer };
     } catch {

@@ -11,11 +11,20 @@ export function keepInSync({ connection, session, minimumVersion, outbox, cache 
       session.revokeEnded(),
       outbox.flush(),
     ]);
-  const comeBack = () => Promise.all([catchUp(), cache.refresh()]);
+
+  let underWay = 0;
+  async function comeBack() {
+    underWay += 1;
+    await Promise.allSettled([catchUp(), cache.refresh()]);
+    underWay -= 1;
+  }
 
   catchUp();
   const stopWatching = connection.watch(() => minimumVersion.check().catch(() => {}));
-  const stopFollowing = connection.store.subscribe(({ online }) => online && comeBack());
+  // Where only some requests get through, a catch-up's own would otherwise start the next.
+  const stopFollowing = connection.store.subscribe(
+    ({ online }) => online && !underWay && comeBack(),
+  );
   const foreground = AppState.addEventListener(
     'change',
     (state) => state === 'active' && comeBack(),
