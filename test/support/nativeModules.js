@@ -1,3 +1,5 @@
+import { NativeModules } from 'react-native';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -19,4 +21,18 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('expo-image-picker');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-sharing');
+
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${dialog}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}

@@ -1,0 +1,186 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from '@transom/domain/calendar';
+import { PHOTO_TOO_LARGE } from '@transom/domain/forms';
+import { LIMITS } from '@transom/domain/limits';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  KeyboardAvoidingView,
+  Linking,
+  Platform,
+} from 'react-native';
+import Toast from 'react-native-toast-message';
+import { holdPhone } from './support/phone';
+import { offerPicture } from './support/camera';
+import { openServer, PRINCIPAL } from './support/server';
+import { openModals, see, seeNo, tap, type } from './support/user';
+
+const server = openServer();
+const phone = holdPhone(server);
+
+describe('photos', () => {
+  const unsentPhotos = () => new Directory(Paths.document, 'unsent-photos').list();
+
+  beforeEach(async () => {
+    await phone.openAs(PRINCIPAL);
+    await tap('Notes', 'New note');
+  });
+
+  test.each([
+    ['Camera', ImagePicker.requestCameraPermissionsAsync, /needs the camera/],
+    ['Gallery', ImagePicker.requestMediaLibraryPermissionsAsync, /needs your photo library/],
+  ])('%s, denied, says why it is needed and opens Settings', async (source, ask, why) => {
+    Linking.openSettings.mockClear();
+    ask.mockResolvedValue({ granted: false });
+    await tap(source);
+    await see(why);
+    await tap('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('one taken offline is shrunk, outlives the cache and a restart, and leaves once sent', async () => {
+    const image = offerPicture();
+    phone.goOffline();
+    await type('Title', 'Block corner');
+    await tap('Camera');
+    await screen.findByLabelText('Photo 1 of 1');
+    expect(image.resize).toHaveBeenCalledWith({ width: 2048 });
+    expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+    expect(image.release).toHaveBeenCalled();
+    await tap('Save note');
+    await see('Queued', '1 photo');
+
+    image.saved.delete();
+    phone.goOnline();
+    phone.launch();
+    await phone.allSent();
+    expect((await server.list('/notes'))[0]).toMatchObject({
+      title: 'Block corner',
+      attachmentIds: [unsentPhotos()[0].name.replace('.jpg', '')],
+    });
+    phone.launch();
+    await waitFor(() => expect(unsentPhotos()).toEqual([]));
+  });
+
+  test('too large a file is refused from the gallery, but not from the phone’s own camera', async () => {
+    offerPicture({ fileSize: LIMITS.photoBytes + 1 });
+    await tap('Gallery');
+    await see(PHOTO_TOO_LARGE);
+    await tap('Camera');
+    expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('removing one asks first, without stacking modals on iOS', async () => {
+    offerPicture();
+    await tap('Gallery', 'Photo 1 of 1', 'Remove photo', 'Cancel', 'Remove photo');
+    expect(openModals().length).toBe(Platform.select({ ios: 1, android: 2 }));
+    await tap('Remove photo');
+    expect(openModals().length).toBe(0);
+    expect(screen.queryByLabelText('Photo 1 of 1')).toBeNull();
+  });
+});
+
+test('a brief goes to the share sheet, and it and the photos seen leave at sign-out', async () => {
+  await phone.openAs(PRINCIPAL);
+  await tap('Maple', 'Share a one-page brief', 'Share the brief');
+  await seeNo('One-page brief');
+  const brief = new File(shareAsync.mock.lastCall[0]);
+  expect(brief.name).toBe('maple-brief.pdf');
+  expect(brief.textSync()).toMatch(/^%PDF-/);
+
+  const seen = new Directory(Paths.cache, 'seen-photos');
+  await tap('Notes', 'Rosa’s clean-up cards');
+  await waitFor(() => expect(seen.list()).toHaveLength(1));
+  await tap('Back', 'Back', 'Settings', 'Sign out', 'Sign out');
+  await see('Email me a code');
+  expect(brief.exists).toBe(false);
+  expect(seen.list()).toEqual([]);
+});
+
+describe('the date picker', () => {
+  /** `clock` has no zone, so it is read in the phone's, as a picker gives it. */
+  async function pick(field, clock) {
+    const date = new Date(clock);
+    if (Platform.OS === 'android') mockAndroidDialogDateChange(date);
+    await tap(field);
+    if (Platform.OS === 'android') return;
+    const nativeEvent = { timestamp: date.getTime() };
+    fireEvent(screen.root.findByType('RNDateTimePicker'), 'change', { nativeEvent });
+    await tap(field);
+  }
+
+  beforeEach(() => phone.openAs(PRINCIPAL));
+
+  test('sets an incident’s day and time on the school’s clock', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await tap('Maple', 'Zoë Lindqvist', 'Record incident', 'Refusal');
+    await type('What did the child do?', 'Hid in the tent');
+    await pick(/^Date: /, '2024-03-05T00:00');
+    await see('Tue, Mar 5, 2024');
+    await pick(/^Time: /, '2024-03-05T23:40');
+    await see('11:40 PM');
+    expect(dismiss).toHaveBeenCalled();
+    await tap('Save incident');
+    await see('Behavior history');
+    await phone.allSent();
+    const [{ at }] = await server.query("SELECT at FROM incidents WHERE behavior LIKE '%the tent'");
+    expect(at).toBe('2024-03-06T05:40:00.000Z');
+  });
+
+  test('extends a period', async () => {
+    const [{ id }] = await server.list('/periods');
+    const end = addDays(new Date().toISOString().slice(0, 10), 20);
+    await tap('Children assessed', 'Extend');
+    await pick(/^New end date: /, `${end}T00:00`);
+    await tap('Extend period');
+    await see('Extended');
+    expect(await server.get(`/periods/${id}`)).toMatchObject({ end });
+  });
+});
+
+if (Platform.OS === 'android') {
+  const emit = (...event) => act(async () => DeviceEventEmitter.emit(...event));
+
+  test('the back button closes a sheet, a screen and the code step before the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    await phone.openAs(PRINCIPAL);
+    await tap('Settings', 'Sign out');
+    fireEvent(openModals()[0], 'requestClose');
+    await seeNo('Sign out?');
+    await emit('hardwareBackPress');
+    await tap('Settings', 'Sign out', 'Sign out');
+    await type('School email', PRINCIPAL);
+    await tap('Email me a code');
+    await see('Six-digit code');
+    await emit('hardwareBackPress');
+    await see('School email');
+    expect(exitApp).not.toHaveBeenCalled();
+    await emit('hardwareBackPress');
+    expect(exitApp).toHaveBeenCalled();
+  });
+
+  test('a tab and its toasts make room for the keyboard', async () => {
+    await phone.openAs(PRINCIPAL);
+    await see('Classrooms');
+    const page = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
+    fireEvent(page, 'layout', { persist() {}, nativeEvent: { layout: { y: 0, height: 780 } } });
+    await emit('keyboardDidShow', { endCoordinates: { screenY: 544, height: 300 } });
+    expect(page).toHaveStyle({ paddingBottom: 780 - 544 });
+    expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(300);
+    await emit('keyboardDidHide');
+  });
+
+  test('an open date dialog is left alone while its form changes', async () => {
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    await phone.openAs(PRINCIPAL);
+    await tap('Behavior', 'Incidents', 'Record incident', /^Date: /, 'Tantrum');
+    expect(open).toHaveBeenCalledTimes(1);
+    open.mockRestore();
+  });
+}
