@@ -21,10 +21,11 @@ function moveOnDate(run, history, row) {
 function moveToday(run, history, row) {
   const { classroom, left_on: leftOn } = row.values;
   const { rosterDay } = run.environment;
-  // Going back to a room needs a date, so that importing an old file again undoes nothing.
-  if (history.hasBeenIn(classroom.id, rosterDay)) return;
-  if (leftOn && leftOn <= rosterDay) {
-    const cause = `the child left on ${leftOn}, so the move to ${classroom.name} needs its date.`;
+  const goneSince = leftOn && leftOn <= rosterDay ? leftOn : history.goneSince(rosterDay);
+  // Going back to a room or to the school needs a date, so that an old file undoes nothing.
+  if (history.hasBeenIn(classroom.id, rosterDay) || (goneSince && !leftOn)) return;
+  if (goneSince) {
+    const cause = `the child left on ${goneSince}, so the move to ${classroom.name} needs its date.`;
     run.problem(row, 'since', cause);
   } else {
     history.enter(classroom.id, rosterDay);
@@ -64,8 +65,10 @@ function noteSurprises(run, history, label, { classroom, since, left_on: leftOn 
   const { rosterDay, yearStartsOn } = run.environment;
   const { stays } = history;
   if (classroom && !since && !leftOn && history.roomOn(rosterDay) !== classroom.id) {
-    const heading = 'Not moved back to a room they have left (give the date in a since column)';
-    run.note(heading, `${label}: ${classroom.name}`);
+    const outcome = history.goneSince(rosterDay)
+      ? 'Not put back on the roster after leaving'
+      : 'Not moved back to a room they have left';
+    run.note(`${outcome} (give the date in a since column)`, `${label}: ${classroom.name}`);
   }
   if (!classroom && leftOn === undefined) run.note('No room in the file, so not moved', label);
   if (classroom && since > rosterDay) {

@@ -5,9 +5,12 @@
 export class RoomHistory {
   // Each day maps to the room entered on it, or to null for leaving the school.
   #steps = new Map();
+  // A day holds one room, so those that lost their day to another are remembered here.
+  #replacedRooms;
 
   /** `stays` are the child's enrollments of this year, in date order. */
   constructor(stays) {
+    this.#replacedRooms = new Set(stays.at(-1)?.replacedRooms);
     for (const { classroomId, startsOn, endsOn, restatedOn } of stays) {
       for (const day of [startsOn, ...restatedOn]) this.enter(classroomId, day);
       if (endsOn) this.#steps.set(endsOn, null);
@@ -30,11 +33,20 @@ export class RoomHistory {
     return this.#steps.get(this.#lastStepBy(day)) ?? null;
   }
 
+  /** The day on which the child left the school, unless they are back by `day`. */
+  goneSince(day) {
+    const step = this.#lastStepBy(day);
+    return this.#steps.get(step) === null ? step : null;
+  }
+
   hasBeenIn(classroomId, byDay) {
+    if (this.#replacedRooms.has(classroomId)) return true;
     return [...this.#steps].some(([day, room]) => room === classroomId && day <= byDay);
   }
 
   enter(classroomId, day) {
+    const replaced = this.#steps.get(day);
+    if (replaced && replaced !== classroomId) this.#replacedRooms.add(replaced);
     this.#steps.set(day, classroomId);
   }
 
@@ -72,6 +84,9 @@ export class RoomHistory {
       open = classroomId && { classroomId, startsOn: day, endsOn: null, restatedOn: [] };
       if (open) stays.push(open);
     }
-    return stays;
+    return stays.map((stay) => ({
+      ...stay,
+      replacedRooms: stay === stays.at(-1) ? [...this.#replacedRooms] : [],
+    }));
   }
 }

@@ -48,7 +48,7 @@ const columns = {
 
 async function load(tx, environment) {
   const enrollments = await tx.rows(sql`
-    SELECT e.student_id, e.classroom_id, e.starts_on, e.ends_on, e.restated_on
+    SELECT e.student_id, e.classroom_id, e.starts_on, e.ends_on, e.restated_on, e.replaced_rooms
     FROM classrooms c JOIN enrollments e ON e.classroom_id = c.id
     WHERE c.environment_id = ${environment.id} AND c.year = ${environment.year}
     ORDER BY e.starts_on`);
@@ -139,9 +139,10 @@ async function plan(run, rows, school) {
       stays.map((stay) => ({ environmentId: child.environmentId, studentId: child.id, ...stay })),
     );
     await run.store('students', 'id', children);
-    await run.tx.rows(
-      sql`DELETE FROM enrollments WHERE student_id = ANY (${children.map(({ id }) => id)})`,
-    );
+    await run.tx.rows(sql`
+      DELETE FROM enrollments e USING classrooms c
+      WHERE c.id = e.classroom_id AND c.year = ${run.environment.year}
+        AND e.student_id = ANY (${children.map(({ id }) => id)})`);
     await run.store('enrollments', 'student_id, starts_on', enrollments);
   };
 }

@@ -55,6 +55,28 @@ test('a move is noticed when only the room changed, and an old file does not und
   assert.deepEqual(await staysOf('0101'), moved);
 });
 
+test('after two moves on one day, going back to the room in between needs a date', async () => {
+  const { enroll, staysOf } = await roster();
+  for (const room of ['Cedar', 'Willow']) await enroll(`0101,,${room},,`);
+  const again = await enroll('0101,,Cedar,,');
+  assert.deepEqual(noted(again, /Not moved back/), ['0101 Amara Okafor: Cedar']);
+  assert.deepEqual(await staysOf('0101'), ['Maple 2026-07-01..', `Willow ${today()}..`]);
+
+  await enroll(`0101,,Cedar,${today()},`);
+  assert.deepEqual(counts(await enroll('0101,,Willow,,')), [0, 0, 1]);
+  assert.deepEqual(await staysOf('0101'), ['Maple 2026-07-01..', `Cedar ${today()}..`]);
+});
+
+test('a child who left comes back to another room only with a date', async () => {
+  const { enroll, staysOf } = await roster();
+  const undated = await enroll('0114,,Cedar,,');
+  assert.deepEqual(noted(undated, /Not put back.*since/), ['0114 Caleb Stone: Cedar']);
+  assert.deepEqual(await staysOf('0114'), ['Maple ..2026-11-20']);
+
+  await enroll('0114,,Cedar,2026-12-01,');
+  assert.deepEqual(await staysOf('0114'), ['Maple 2026-07-01..2026-11-20', 'Cedar 2026-12-01..']);
+});
+
 test('dated files give the same history in whatever order they come', async () => {
   const { enroll, staysOf } = await roster();
   const moves = ['Cedar,2026-10-05', 'Willow,2026-11-02', 'Maple,2026-12-01'];
@@ -112,6 +134,7 @@ for (const [fault, rows, column] of [
   ['a new child with no room', ['07,Pia Lund,,,'], 'classroom'],
   ['a move dated before the year', ['0101,,Cedar,2025-11-02,'], 'since'],
   ['an undated move of a child who left', ['0114,,Cedar,,2026-11-20'], 'since'],
+  ['an undated return with a new leaving day', [`0114,,Cedar,,${addDays(today(), 7)}`], 'since'],
   ['a leaving day in the wrong year', ['0101,,Maple,,2025-11-20'], 'left_on'],
   ['leaving before arriving', ['0101,,Cedar,2026-11-02,2026-10-01'], 'left_on'],
 ]) {

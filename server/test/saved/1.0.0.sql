@@ -73,8 +73,8 @@ INSERT INTO comments (id, environment_id, walkthrough_id, observation_id, author
 INSERT INTO consultations (id, environment_id, student_id, coach_id, enrolled_at, closed_at) VALUES
   ('1e318fd3-64df-4e66-bbe0-555e70543c3e', 'riverbend', '1c95dcb7-5ccc-4bf4-9b76-82eeb2c94ebf', '9209442a-211e-452e-9e2e-66d8a57c84f0', '2027-01-07 22:09:08.874834+00', NULL);
 
-INSERT INTO enrollments (environment_id, student_id, classroom_id, starts_on, ends_on, restated_on) VALUES
-  ('riverbend', '1c95dcb7-5ccc-4bf4-9b76-82eeb2c94ebf', 'f01317b4-858d-468d-b848-514fe8e63760', '2026-07-01', NULL, '[]');
+INSERT INTO enrollments (environment_id, student_id, classroom_id, starts_on, ends_on, restated_on, replaced_rooms) VALUES
+  ('riverbend', '1c95dcb7-5ccc-4bf4-9b76-82eeb2c94ebf', 'f01317b4-858d-468d-b848-514fe8e63760', '2026-07-01', NULL, '[]', '[]');
 
 INSERT INTO incidents (id, environment_id, student_id, author_id, at, type, antecedent, behavior, consequence, withdrawn, version) VALUES
   ('42ce1df3-29eb-4bf9-b453-7e0418072961', 'riverbend', '1c95dcb7-5ccc-4bf4-9b76-82eeb2c94ebf', 'fc3bdbea-3ddd-4421-b298-05b77f1b56c3', '2027-01-05 16:15:00+00', 'Hitting', 'Clean-up', 'Hit a peer', 'Calm corner', false, 1);
