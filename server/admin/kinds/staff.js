@@ -33,6 +33,8 @@ export const loadMembers = (tx, environment) =>
 
 export const byEmail = (people) => new Map(people.map((person) => [person.email, person]));
 
+const idsOf = (people) => people.map(({ id }) => id);
+
 async function load(tx, environment) {
   // Schools share accounts, so their staff imports take turns.
   await tx.rows(sql`SELECT pg_advisory_xact_lock(hashtext('import staff'))`);
@@ -41,9 +43,21 @@ async function load(tx, environment) {
 
 const loadFromOtherSchools = ({ tx, environment }, rows) =>
   tx.rows(sql`
-    SELECT id, email, name, role FROM users u
-    WHERE email = ANY (${rows.map((row) => row.values.email)}) AND EXISTS (
-      SELECT FROM memberships WHERE user_id = u.id AND environment_id <> ${environment.id})`);
+    SELECT u.id, u.email, u.name, u.role, bool_or(m.active) AS active
+    FROM users u JOIN memberships m ON m.user_id = u.id AND m.environment_id <> ${environment.id}
+    WHERE u.email = ANY (${rows.map((row) => row.values.email)}) GROUP BY u.id`);
+
+/** A name and a role are the same in every school, so one can't change them under another. */
+function keepShared(run, row, person, { email, name, role }) {
+  if (person.role && person.role !== role) {
+    const cause = `${email} also belongs to another school, as ${role}. One school’s import can’t change that role.`;
+    run.problem(row, 'role', cause);
+  }
+  if (person.name !== name) {
+    run.note('Name kept, because they also belong to another school', `${email}: ${name}`);
+  }
+  return { ...person, name };
+}
 
 async function plan(run, rows, { members }) {
   const elsewhere = byEmail(await loadFromOtherSchools(run, rows));
@@ -54,17 +68,19 @@ async function plan(run, rows, { members }) {
       const [stored, shared] = [members.get(email), elsewhere.get(email)];
       const name = nameIn(run, row, { isNew: !stored, what: 'member of staff' });
       if (!stored) run.requireForNew(row, 'member of staff', ['role']);
-      if (shared && role && role !== shared.role) {
-        const cause = `${email} also belongs to another school, as ${shared.role}. One school’s import can’t change that role.`;
-        run.problem(row, 'role', cause);
-      }
       const blank = { id: shared?.id ?? randomUUID(), email, active: true };
-      const person = updated(stored ?? blank, { name, role, active });
+      const given = updated(stored ?? blank, { name, role, active });
+      const person = shared?.active ? keepShared(run, row, given, shared) : given;
       return run.count(email, stored, person) ? [person] : [];
     });
 
   const deactivated = people.filter(({ email, active }) => !active && members.get(email)?.active);
+  const reassigned = people.filter(({ email, role }) => {
+    const before = members.get(email) ?? elsewhere.get(email);
+    return before && before.role !== role;
+  });
   for (const { email } of deactivated) run.note('Deactivated and signed out', email);
+  for (const { email } of reassigned) run.note('Given a new role and signed out', email);
 
   return async () => {
     const environmentId = run.environment.id;
@@ -72,9 +88,10 @@ async function plan(run, rows, { members }) {
     const memberships = people.map(({ id, active }) => ({ environmentId, userId: id, active }));
     await run.store('users', 'id', users);
     await run.store('memberships', 'environment_id, user_id', memberships);
-    await run.tx.rows(
-      sql`DELETE FROM sessions WHERE user_id = ANY (${deactivated.map(({ id }) => id)})`,
-    );
+    const signedOut = idsOf([...deactivated, ...reassigned]);
+    await run.tx.rows(sql`DELETE FROM sessions WHERE user_id = ANY (${signedOut})`);
+    // The feed names children whom the new role may not see.
+    await run.tx.rows(sql`DELETE FROM notifications WHERE user_id = ANY (${idsOf(reassigned)})`);
   };
 }
 

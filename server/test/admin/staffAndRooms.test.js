@@ -29,6 +29,46 @@ test('a role changes only for someone who belongs to no other school', async () 
   assert.match((await one.refusal('staff', as('principal'))).message, /another school/);
 });
 
+test('a school that someone has left neither holds nor changes their role and name', async () => {
+  const [left, joined] = [await addSchool({ upTo: 'staff' }), await addSchool({ upTo: 'staff' })];
+  await left.import('staff', staff('uma@example.org,Uma Roy,teacher,no'));
+  await joined.import('staff', staff('uma@example.org,Uma Sand,principal,'));
+  assert.match(await joined.export('staff'), /Uma Sand,principal/);
+  const refusal = await left.refusal('staff', staff('uma@example.org,Uma Roy,teacher,no'));
+  assert.deepEqual(places(refusal), [[2, 'role']]);
+});
+
+test('one school does not rename someone who also belongs to another', async () => {
+  const [one, other] = [await addSchool({ upTo: 'staff' }), await addSchool({ upTo: 'staff' })];
+  await one.import('staff', staff('eli@example.org,Eli Moss,coach,'));
+  for (const expected of [
+    [1, 0, 0],
+    [0, 0, 1],
+  ]) {
+    const report = await other.import('staff', staff('eli@example.org,Elly Mos,coach,'));
+    assert.deepEqual(counts(report), expected);
+    assert.deepEqual(noted(report, /Name kept/), ['eli@example.org: Eli Moss']);
+  }
+  assert.match(await one.export('staff'), /Eli Moss/);
+});
+
+test('a new role ends the person’s sessions and empties their feed', async () => {
+  const school = await addSchool({ upTo: 'results' });
+  const email = 'ola@example.org';
+  const feedLength = async (caller) => (await caller.get('/notifications')).items.length;
+  await school.import('staff', staff(`${email},Ola Nes,principal,`));
+  await (await school.as(LOGINS.coach)).post(`/students/${await school.childId('0101')}/enroll`);
+  const ola = await school.as(email);
+  await school.import('staff', staff(`${email},Ola Ness,principal,`));
+  assert.equal(await feedLength(ola), 1);
+
+  const report = await school.import('staff', staff(`${email},,teacher,`));
+  assert.deepEqual(noted(report, /new role and signed out/), [email]);
+  assert.equal((await ola.send('GET', '/me')).status, 401);
+  assert.equal(await feedLength(await school.as(email)), 0);
+  assert.equal(await feedLength(await school.as()), 1);
+});
+
 test('a room’s stage changes are dated, and one in the future does not count yet', async () => {
   const school = await addSchool({ upTo: 'periods' });
   const nextWeek = addDays(today(), 7);
