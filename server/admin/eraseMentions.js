@@ -4,19 +4,21 @@ import { join, raw, sql } from '../db/sql.js';
 export const ERASED_NAME = '[erased]';
 
 // Where staff write freely, and may name a child that the record is not linked to.
-const FREE_TEXT = {
+export const FREE_TEXT = {
   absences: { text: ['note'] },
-  bom_reports: { text: ['summary'], jsonb: ['entries'] },
+  bom_reports: { text: ['title', 'summary'], jsonb: ['entries'] },
   classrooms: { jsonb: ['strategies'] },
   comments: { text: ['text'] },
   focuses: { jsonb: ['strategy'] },
-  incidents: { text: ['antecedent', 'behavior', 'consequence'] },
+  incidents: { text: ['type', 'antecedent', 'behavior', 'consequence'] },
+  library_entries: { jsonb: ['entry'] },
   notes: { text: ['title', 'body', 'search_text'] },
   notifications: { text: ['body'] },
   observation_responses: { text: ['text'] },
   observations: { text: ['request'] },
   recommendations: {
     text: ['preferred_reinforcer', 'strengths', 'areas_of_focus', 'interventions_attempted'],
+    'text[]': ['primary_functions'],
     jsonb: ['secondary_fields'],
   },
   requests: { text: ['reason', 'decline_reason'] },

@@ -4,15 +4,6 @@ import { eraseMentions } from './eraseMentions.js';
 import { childLabel, loadChildren } from './kinds/directories.js';
 import { AdminRefusal, quoted } from './refusal.js';
 
-// The queue has no foreign keys to cascade by, and its public view leaves out the payload.
-const dropQueuedPushes = (tx, child) =>
-  tx.rows(sql`
-    SELECT FROM graphile_worker.complete_jobs(ARRAY(
-      SELECT job.id FROM graphile_worker._private_jobs job
-      JOIN notifications n ON n.id::text = job.payload ->> 'notificationId'
-      WHERE n.student_id = ${child.id}
-        OR n.note_id IN (SELECT id FROM notes WHERE student_id = ${child.id})))`);
-
 /** Erases a child and, by the schema's cascades, every record about them. */
 export const eraseStudent = (db, { environmentId, studentNumber, confirmed }) =>
   changeEnvironment(db, environmentId, async (tx, environment) => {
@@ -30,7 +21,6 @@ export const eraseStudent = (db, { environmentId, studentNumber, confirmed }) =>
         `This would erase ${childLabel(child)} and every record about them, for good. Add --yes to do it.`,
       );
     }
-    await dropQueuedPushes(tx, child);
     await tx.rows(sql`DELETE FROM students WHERE id = ${child.id}`);
     return { studentNumber, mentions: await eraseMentions(tx, child) };
   });

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { Logger, runOnce } from 'graphile-worker';
 import { LOGINS } from '../../../dev/workedExample.js';
+import { FREE_TEXT } from '../../admin/eraseMentions.js';
 import { raw, sql } from '../../db/sql.js';
+import { pushTask } from '../../push/deliver.js';
 import { assertExpectedFigures } from './support/expectedFigures.js';
 import { openOffice, today } from './support/office.js';
 
@@ -57,9 +60,25 @@ async function recordEverything(school, studentNumber) {
   await principal.post(`/notes/${note.id}/share`, { uids: [coach.uid] });
 }
 
+/** Works through the queue, and returns the pushes that went out. */
+async function sendQueuedPushes() {
+  const sent = [];
+  async function send(push) {
+    sent.push(push);
+    return { outcome: 'sent' };
+  }
+  await runOnce({
+    pgPool: db.pool,
+    logger: new Logger(() => () => {}),
+    taskList: { push: pushTask({ db, gateway: { send } }) },
+  });
+  return sent;
+}
+
 test('erasing a child leaves the database as if they had never come', async () => {
   const school = await addSchool();
   await recordEverything(school, '0101');
+  assert.notDeepEqual(await sendQueuedPushes(), []);
   const before = await everyRow();
 
   await school.import('students', ['student_id,name,classroom', '0900,Pia Lund,Maple']);
@@ -70,6 +89,7 @@ test('erasing a child leaves the database as if they had never come', async () =
   }
 
   assert.match((await erase(school, '0900')).stdout, /Erased 0900/);
+  assert.deepEqual(await sendQueuedPushes(), []);
   assert.deepEqual(await everyRow(), before);
 });
 
@@ -96,9 +116,14 @@ test('their name goes from records about others, however staff typed it', async 
     visibility: 'shared',
     sharedWith: [coach.uid],
   });
-  await principal.post('/incidents', { studentId, type: 'Push', behavior: "Pushed Eloise D'Arcy" });
+  await principal.post('/incidents', {
+    studentId,
+    type: 'Bit Éloïse D’Arcy',
+    behavior: "Pushed Eloise D'Arcy",
+  });
   await coach.post('/recommendations', {
     studentId,
+    primaryFunctions: ['Escape', 'Éloïse D’Arcy', 'A "turn", like Eloise D’Arcy'],
     secondaryFields: { Peers: 'Mei\nÉloïse D’Arcy' },
   });
 
@@ -106,6 +131,36 @@ test('their name goes from records about others, however staff typed it', async 
   assert.doesNotMatch((await everyRow()).join('\n'), /arcy/i);
   const { body } = await principal.get(`/notes/${note.id}`);
   assert.equal(body, "Amara sat with [erased]'s group.");
+  const { items } = await coach.get('/recommendations?state=draft');
+  assert.deepEqual(items[0].primaryFunctions, ['Escape', '[erased]', 'A "turn", like [erased]']);
+});
+
+// Names of other things, and values that the product writes itself.
+const NOT_FREE_TEXT = {
+  assessments: ['persona', 'skills', 'ef', 'areas'],
+  changes: ['record_path', 'fields'],
+  classrooms: ['year', 'name', 'grade'],
+  enrollments: ['restated_on', 'replaced_rooms'],
+  focuses: ['baseline'],
+  notifications: ['kind', 'target_path'],
+  periods: ['year', 'name'],
+  students: ['student_number', 'name', 'grade'],
+};
+
+test('every column of a school’s records that can hold free text is searched', async () => {
+  const columns = await db.rows(sql`
+    SELECT table_name, column_name FROM information_schema.columns c
+    WHERE table_schema = 'public' AND udt_name ~ 'text|char|json'
+      AND table_name IN (SELECT table_name FROM information_schema.columns WHERE column_name = 'environment_id')
+      AND column_name <> 'environment_id'
+      AND NOT EXISTS (SELECT FROM pg_constraint WHERE conrelid::regclass::text = c.table_name
+        AND pg_get_constraintdef(oid) LIKE '%(' || c.column_name || ' = ANY %')`);
+  const known = (table) => [Object.values(FREE_TEXT[table] ?? {}), NOT_FREE_TEXT[table]].flat(2);
+  assert.ok(columns.some(({ columnName }) => columnName === 'primary_functions'));
+  assert.deepEqual(
+    columns.filter(({ tableName, columnName }) => !known(tableName).includes(columnName)),
+    [],
+  );
 });
 
 test('a name that could mean someone or something else is left in other records', async () => {
