@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
+import { exec } from 'node:child_process';
 import { test } from 'node:test';
+import { promisify } from 'node:util';
 import { LOGINS } from '../../../dev/workedExample.js';
 import { KINDS } from '../../admin/kinds/index.js';
 import { assertExpectedFigures } from './support/expectedFigures.js';
 import { counts, openOffice, today } from './support/office.js';
 
-const { addSchool } = await openOffice();
+const { server, addSchool } = await openOffice();
 
 const FORMULA_NAMES = ['=1+1', '+Pia', '-Rex', '@Sol'];
 const FURTHER_FILES = {
@@ -35,16 +37,27 @@ const school = await addSchool();
 for (const [kind, file] of Object.entries(FURTHER_FILES)) await school.import(kind, file);
 const empty = await addSchool({ upTo: 'staff' });
 
+async function exportThroughNpm(kind) {
+  const { stdout } = await promisify(exec)(
+    `npm run admin -- export ${kind} --environment ${school.id}`,
+    {
+      cwd: new URL('../../..', import.meta.url),
+      env: { ...process.env, DATABASE_URL: server.databaseUrl, npm_config_loglevel: 'notice' },
+    },
+  );
+  assert.match(stdout, /^\s*> /);
+  return stdout;
+}
+
 for (const kind of Object.keys(KINDS)) {
-  test(`the ${kind} export imports back with no changes`, async () => {
+  test(`the ${kind} export imports back with no changes, under npm’s own lines too`, async () => {
     const exported = await school.export(kind);
-    const { added, changed, unchanged, ignoredColumns, notes } = await school.import(
-      kind,
-      exported,
-    );
-    assert.deepEqual([added, changed, ignoredColumns, notes], [0, 0, [], {}]);
-    assert.ok(unchanged > 0);
-    assert.equal(await school.export(kind), exported);
+    for (const file of [exported, await exportThroughNpm(kind)]) {
+      const { added, changed, unchanged, ignoredColumns, notes } = await school.import(kind, file);
+      assert.deepEqual([added, changed, ignoredColumns, notes], [0, 0, [], {}]);
+      assert.ok(unchanged > 0);
+      assert.equal(await school.export(kind), exported);
+    }
   });
 
   test(`with no rows, the ${kind} export is a template`, async () => {
@@ -61,15 +74,6 @@ test('the exports rebuild the school in a new environment', async () => {
     assert.equal(await copy.export(kind), await school.export(kind));
   }
   await assertExpectedFigures(copy);
-});
-
-test('an export still imports under the lines that npm prints above it', async () => {
-  const banner = '\n> transom admin\n> node server/admin/main.js export students\n\n';
-  const { added, changed } = await school.import(
-    'students',
-    banner + (await school.export('students')),
-  );
-  assert.deepEqual([added, changed], [0, 0]);
 });
 
 test('a name that starts like a formula stays text in a spreadsheet', async () => {
