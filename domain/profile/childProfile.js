@@ -94,7 +94,6 @@ export function buildChildProfile({ student, periods, year, today, findActivitie
       programModel: student.programModel,
       onRoster: student.onRoster,
       birthDate: student.birthDate,
-      age: student.birthDate && monthsBetween(student.birthDate, today),
       ageWhenAssessed: ageWhenAssessed(sortResults(student, periodsOf(year))),
     },
     ...scoreSheet(student, periodsOf(year)),

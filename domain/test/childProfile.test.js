@@ -41,7 +41,7 @@ test('activities hold from Monday to Sunday, then change', () => {
 
 test('neurocognitive age stands beside the age on the day it was measured', () => {
   const { student } = profileFor({ Fall: { neuroAge: 50 }, Winter: 60 });
-  assertLike(student, { neuroAge: 50, ageWhenAssessed: 54, age: 59 });
+  assertLike(student, { neuroAge: 50, ageWhenAssessed: 54 });
 });
 
 test('last year’s scores are kept apart from this year’s', () => {

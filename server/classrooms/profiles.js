@@ -49,7 +49,13 @@ export async function readDetailedProfile(db, viewer, id) {
   );
   const { today, classroom, compared, children, groups, ef, foi } = profileOf(room, viewer);
   return {
-    ...{ today, classroom, compared, children, groups, ef, foi },
+    today,
+    classroom,
+    compared,
+    children,
+    groups,
+    ef,
+    foi,
     stages: room.stages,
     focuses: room.focuses,
     foiHistory: room.walkthroughs.map(({ ratings, ...visit }) => ({

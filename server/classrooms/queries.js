@@ -1,6 +1,6 @@
 import { recentSince } from '@transom/domain/behavior';
 import { schoolDate, startOfDay } from '../db/schoolTime.js';
-import { isoTime, jsonRow, jsonRows, raw, sql } from '../db/sql.js';
+import { jsonRow, jsonRows, raw, sql } from '../db/sql.js';
 import { schoolEntries } from '../library/shelves.js';
 import { periodsJson } from '../periods/queries.js';
 
@@ -69,14 +69,14 @@ const latestBomReportsJson = (viewer) =>
   jsonRows(sql`
     SELECT e.student_id AS "studentId", b.id, b.title, b.date
     FROM enrollments e, LATERAL (
-      SELECT * FROM bom_reports WHERE student_id = e.student_id ORDER BY date DESC, title DESC LIMIT 1) b
+      SELECT * FROM bom_reports WHERE student_id = e.student_id AND date >= ${viewer.yearStartsOn}
+      ORDER BY date DESC, title DESC LIMIT 1) b
     WHERE e.classroom_id = c.id AND e.during @> ${viewer.rosterDay}::date
     ORDER BY b.date DESC, b.title, b.id`);
 
 /** A room's focuses, each with the answers that walkthroughs gave about it. */
 export const selectFocuses = (viewer) => sql`
   SELECT f.id, f.classroom_id AS "classroomId", f.strategy, f.baseline, f.review_on AS "reviewOn",
-    ${isoTime('f.started_at')} AS "startedAt",
     ${schoolDate(viewer, 'f.started_at')} AS "startedOn", ${schoolDate(viewer, 'f.ended_at')} AS "endedOn",
     ARRAY(SELECT focus_seen FROM walkthroughs
       WHERE classroom_id = f.classroom_id AND focus_id = f.id AND focus_seen IS NOT NULL

@@ -15,8 +15,8 @@ import { embedded } from '../records/reads.js';
 import { joinStay } from './stays.js';
 import { STUDENT_COLUMNS } from './students.js';
 
-// The full lists have routes of their own.
-const LATEST_SHOWN = 5;
+// The full list has a screen of its own.
+const INCIDENTS_SHOWN = 5;
 
 /** The latest shared recommendation. A revision that names no reinforcer keeps the last one named. */
 function currentRecommendation(shared) {
@@ -36,18 +36,14 @@ export async function readChildProfile(db, viewer, studentId) {
         ORDER BY date DESC, title DESC`)} AS bom_reports,
       ARRAY(SELECT ${schoolDate(viewer, 'at')}::text FROM incidents WHERE student_id = s.id
         AND NOT withdrawn AND at >= ${startOfDay(viewer, trendSince(viewer.today))}) AS incident_dates,
-      (SELECT count(*) FROM incidents WHERE student_id = s.id AND NOT withdrawn) AS incident_count,
-      ${theirs(INCIDENTS, LATEST_SHOWN)} AS incidents, ${theirs(NOTES, LATEST_SHOWN)} AS notes,
+      ${theirs(INCIDENTS, INCIDENTS_SHOWN)} AS incidents, ${theirs(NOTES)} AS notes,
       ${theirs(REQUESTS)} AS requests, ${theirs(CONSULTATIONS)} AS consultations,
       ${theirs(VISITS)} AS visits, ${theirs(ABSENCES)} AS absences,
       ${theirs(RECOMMENDATIONS)} AS recommendations
     FROM students s ${joinStay('s.id', viewer.rosterDay)}
     WHERE s.id = ${studentId} AND s.environment_id = ${viewer.environmentId}`);
 
-  const { periods, bomReports, incidents, incidentCount, notes, visits, absences } = found(
-    row,
-    'child',
-  );
+  const { periods, bomReports, incidents, notes, visits, absences } = found(row, 'child');
   const { year, today } = viewer;
   return {
     ...buildChildProfile({
@@ -59,7 +55,6 @@ export async function readChildProfile(db, viewer, studentId) {
     }),
     bomReports,
     incidents,
-    incidentCount,
     notes,
     visits,
     absences,

@@ -62,7 +62,6 @@ test('its author withdraws an incident, and then it counts nowhere', async () =>
   assertLike(await profileOf(school, 'Maple'), { incidents: { count: 0 } });
   assertLike(await principal.get(`/students/${studentId}/profile`), {
     incidents: [],
-    incidentCount: 0,
     trend: Array(8).fill({ count: 0 }),
   });
 });

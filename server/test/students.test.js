@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startYear } from '../admin/startYear.js';
-import { assertLike, assertRefused, pluck } from './support/checks.js';
+import { assertLike, assertRefused, pluck, times } from './support/checks.js';
 import { add } from './support/records.js';
 import { addSchool, itemsOf, openServer } from './support/school.js';
 
@@ -18,6 +18,12 @@ test('a child’s profile has scores by period, EF, and an activity for each EF 
     ef: domains.map((name) => ({ name })),
     activities: domains.map((topic) => ({ topic, band: 'red', source: 'Starter library' })),
   });
+});
+
+test('a child’s profile has all their notes', async () => {
+  const school = await addSchool(server);
+  await times(7, () => add(school, 'notes', { studentId: school.children['0106'] }));
+  assert.equal((await childProfile(school, '0106')).notes.length, 7);
 });
 
 test('a child who left is on no list, and keeps their profile', async () => {

@@ -64,6 +64,34 @@ test('last year’s records stay on the child’s profile, and out of the new ro
   assert.deepEqual([growth, needsImprovement.map((child) => child.brainScore)], [null, [48]]);
 });
 
+test('last year’s records keep their room, and the new room counts none of them', async () => {
+  const school = await addSchool();
+  const [principal, studentId] = [await school.as(), await school.childId('0102')];
+  const at = '2026-10-05T15:00:00Z';
+  const { id } = await principal.post('/incidents', {
+    studentId,
+    at,
+    type: 'Ran',
+    behavior: 'Ran',
+  });
+  await school.import('bom', [
+    'student_id,date,title',
+    '0102,2027-06-30,Old',
+    '0106,2027-07-01,New',
+  ]);
+
+  await setUpNextYear(school);
+  assert.equal((await principal.get(`/incidents/${id}`)).classroomName, 'Maple');
+  const { classroom, bomReports } = await school.profile('Willow');
+  assert.deepEqual(
+    bomReports.map(({ title }) => title),
+    ['New'],
+  );
+  for (const list of ['/incidents', '/assessments']) {
+    assert.deepEqual((await principal.get(`${list}?classroomId=${classroom.id}`)).items, []);
+  }
+});
+
 test('an open consultation and a pending request carry over', async () => {
   const school = await addSchool();
   const [principal, coach] = [await school.as(), await school.as(LOGINS.coach)];
