@@ -76,8 +76,9 @@ function overallFidelity(rooms) {
 /** The summary of any set of the dashboard's rooms. Scores and ages average children, not rooms. */
 export function summarizeRooms(rooms) {
   const totalOf = (pick) => sum(rooms.map(pick));
+  const countOf = (field) => totalOf((room) => room[field].count);
   const averageOf = (field) => {
-    const count = totalOf((room) => room[field].count);
+    const count = countOf(field);
     return count ? settle(totalOf((room) => room[field].sum) / count) : null;
   };
   return {
@@ -85,8 +86,9 @@ export function summarizeRooms(rooms) {
     foi: overallFidelity(rooms),
     brainScore: averageOf('brainScore'),
     neuroAge: averageOf('neuroAge'),
-    actualAge: averageOf('actualAge'),
-    scored: totalOf((room) => room.brainScore.count),
+    // The two ages are read against each other, so a missing birth date leaves this one out.
+    actualAge: countOf('actualAge') === countOf('neuroAge') ? averageOf('actualAge') : null,
+    scored: countOf('brainScore'),
     belowCount: totalOf((room) => room.belowCount),
     assessed: totalOf((room) => room.assessed),
     enrolled: totalOf((room) => room.enrolled),

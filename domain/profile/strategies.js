@@ -123,13 +123,17 @@ export function recommendStrategies(find, { own, skills, struggling, foi }) {
 }
 
 const MOST_PER_SKILL = 3;
+const LARGEST_SMALL_GROUP = 5;
 
 /** What a tap on a skill's bar offers. */
 export function strategiesForSkill(find, skill, children) {
-  const members = childrenByMeasure(children, skill)
+  const below = childrenByMeasure(children, skill)
     .filter(({ score }) => needsImprovement(score))
     .map(({ child }) => child);
-  const why = `${countedChildren(members.length)} ${isOrAre(members.length)} below ${NEEDS_IMPROVEMENT_BELOW} in ${skill.name}.`;
+  const members = below.slice(0, LARGEST_SMALL_GROUP);
+  const why =
+    `${countedChildren(below.length)} ${isOrAre(below.length)} below ${NEEDS_IMPROVEMENT_BELOW} in ${skill.name}.` +
+    (members.length < below.length ? ` Start with the lowest ${members.length}.` : '');
   return withoutRepeats([
     ...forRoom(find, skill).slice(0, MOST_PER_SKILL),
     forGroup(find, skill.name, members, why),

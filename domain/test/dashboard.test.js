@@ -70,3 +70,17 @@ testCases(
     [[], null],
   ],
 );
+
+testCases(
+  'actual age is given only when it covers the same children as neurocognitive age',
+  (actualAge) =>
+    summarizeRooms([
+      room({ neuroAge: { sum: 48, count: 1 }, actualAge: { sum: 50, count: 1 } }),
+      room({ neuroAge: { sum: 168, count: 2 }, actualAge }),
+    ]).actualAge,
+  [
+    [{ sum: 160, count: 2 }, 70],
+    [{ sum: 80, count: 1 }, null],
+    [NONE, null],
+  ],
+);

@@ -31,6 +31,22 @@ test('the small group takes the commonest lowest skill, and those under 50 in it
   assert.doesNotMatch(strategies[1].why, /Ann|Cy/);
 });
 
+test('a skill’s own small group is its lowest five at most', () => {
+  const groupAmong = (scores) =>
+    profileOf(
+      scores.map((Motor) => scored(`At ${Motor}`, 60, { Motor })),
+    ).skillScores[0].strategies.at(-1);
+  const studentIds = ['At 10', 'At 20', 'At 30', 'At 40', 'At 45'];
+  assertLike(groupAmong([49, 45, 40, 30, 20, 10]), {
+    studentIds,
+    why: '6 children are below 50 in Motor. Start with the lowest 5.',
+  });
+  assertLike(groupAmong([50, 45, 40, 30, 20, 10]), {
+    studentIds,
+    why: '5 children are below 50 in Motor.',
+  });
+});
+
 test('a tie for the small group goes to the lower room mean', () => {
   const roster = [
     scored('Ann', 40, { Memory: 30, Motor: 35 }),
