@@ -9,6 +9,23 @@ const wholeNumber = (least, most) => {
   return z.coerce.number({ error }).int({ error }).min(least, { error }).max(most, { error });
 };
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+// Fastify takes no hop count, and would read "1" as the address 0.0.0.1.
+const trustedProxies = z.union([
+  z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+  z.string().refine((list) => list.split(',').every((one) => proxy.safeParse(one.trim()).success), {
+    error:
+      'must be true, false or the proxies’ addresses, not a hop count. Example: loopback,10.0.0.0/8',
+  }),
+]);
+
 const databaseSettings = z.object({
   DATABASE_URL: required('postgres://transom:secret@localhost/transom'),
 });
@@ -25,9 +42,7 @@ const serverSettings = databaseSettings.extend({
     .optional(),
   PUSH_GATEWAY_TOKEN: z.string().optional(),
   APP_ID: z.string().default('org.transom.app'),
-  TRUST_PROXY: z
-    .union([z.stringbool({ truthy: ['true'], falsy: ['false'] }), z.string()])
-    .optional(),
+  TRUST_PROXY: trustedProxies.optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1e9).default(1200),
 });
 

@@ -50,3 +50,12 @@ test('optional settings have safe defaults', () => {
     RATE_LIMIT_PER_MINUTE: 1200,
   });
 });
+
+test('proxies are trusted by address, and a hop count is refused', () => {
+  const read = (TRUST_PROXY) => readServerSettings({ ...NEEDED, TRUST_PROXY }).TRUST_PROXY;
+  assert.equal(read('true'), true);
+  for (const list of ['10.0.0.7', 'loopback, 10.0.0.0/8,::1']) assert.equal(read(list), list);
+  for (const wrong of ['1', '0', 'yes', 'localhost', 'loopback,2']) {
+    assert.throws(() => read(wrong), /TRUST_PROXY must .* not a hop count/);
+  }
+});
