@@ -1,5 +1,5 @@
-import { todayIn } from '@transom/domain/calendar';
 import { findSession } from '../account/sessions.js';
+import { schoolDays } from '../db/schoolTime.js';
 import { forbidden, invalid, unauthorized } from '../http/refusals.js';
 import { ANYONE, OWN_ACCOUNT, PERMISSIONS } from './permissions.js';
 import { requireLinks } from './records.js';
@@ -29,9 +29,7 @@ export function guardRequests(app) {
     if (!PERMISSIONS[permission]?.includes(viewer.role)) {
       throw forbidden('Your role doesn’t allow this.');
     }
-    viewer.today = todayIn(viewer.timeZone);
-    // A year set up ahead of its first day already shows its rosters.
-    viewer.rosterDay = viewer.today < viewer.yearStartsOn ? viewer.yearStartsOn : viewer.today;
+    Object.assign(viewer, schoolDays(viewer));
   });
 
   app.addHook('preHandler', async ({ routeOptions: { schema }, viewer, query, body }) => {

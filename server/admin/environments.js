@@ -1,5 +1,6 @@
 import { todayIn } from '@transom/domain/calendar';
 import { LIMITS } from '@transom/domain/limits';
+import { schoolDays } from '../db/schoolTime.js';
 import { sql } from '../db/sql.js';
 import { AdminRefusal, quoted } from './refusal.js';
 import { readSchoolYear } from './schoolYear.js';
@@ -49,10 +50,7 @@ async function environmentFrom(tx, id, query) {
     const advice = ids ? `This database has: ${ids}.` : 'Add one with add-environment.';
     throw new AdminRefusal(`There is no environment ${quoted(id)}. ${advice}`);
   }
-  const today = todayIn(environment.timeZone);
-  // A year that was started ahead of time is read as of its first day.
-  const rosterDay = today > environment.yearStartsOn ? today : environment.yearStartsOn;
-  return { ...environment, today, rosterDay };
+  return { ...environment, ...schoolDays(environment) };
 }
 
 /** Runs `work(tx, environment)` on one snapshot, so an import under way is seen whole or not at all. */

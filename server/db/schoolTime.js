@@ -1,4 +1,11 @@
+import { todayIn } from '@transom/domain/calendar';
 import { raw, sql } from './sql.js';
+
+/** Rosters are read as of today, or as of the first day of a year that was started ahead of time. */
+export function schoolDays({ timeZone, yearStartsOn }) {
+  const today = todayIn(timeZone);
+  return { today, rosterDay: today < yearStartsOn ? yearStartsOn : today };
+}
 
 /** A timestamp column's date at the school. */
 export const schoolDate = (viewer, column) =>

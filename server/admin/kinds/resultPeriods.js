@@ -2,14 +2,14 @@
 import { acceptsResultOn } from '@transom/domain/periods';
 import { fold } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
+import { periodsJson } from '../../periods/queries.js';
 import { groupBy } from '../groupBy.js';
 import { Unreadable } from '../refusal.js';
 import { notInThisYear } from './directories.js';
 
 export async function loadPeriods(tx, environment) {
-  const all = await tx.rows(sql`
-    SELECT id, year, name, starts_on AS start, greatest(ends_on, extended_to) AS "end", reopened
-    FROM periods WHERE environment_id = ${environment.id} ORDER BY starts_on`);
+  const everyYear = periodsJson({ environmentId: environment.id }, {});
+  const { periods: all } = await tx.row(sql`SELECT ${everyYear} AS periods`);
   const current = all.filter(({ year }) => year === environment.year);
   return {
     byName: groupBy(all, (period) => fold(period.name)),
