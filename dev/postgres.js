@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { setTimeout as pause } from 'node:timers/promises';
 import { openDatabase } from '@transom/server/db/database';
 import { raw, sql } from '@transom/server/db/sql';
 import { loadVariables } from '@transom/server/settings';
 
 const DEBIAN_SOCKETS = '/var/run/postgresql';
+const INSUFFICIENT_PRIVILEGE = '42501';
+const OBJECT_IN_USE = '55006';
 
 /** A failure the developer can fix, shown without a stack trace. */
 export class SetupProblem extends Error {}
@@ -41,6 +44,7 @@ async function onServer(query) {
         'or name such a role in DATABASE_URL:',
         '  export DATABASE_URL=postgres://USER:PASSWORD@localhost/transom_dev',
       ].join('\n'),
+      { cause: error },
     );
   } finally {
     await db.close();
@@ -59,5 +63,14 @@ export async function ensureDatabase(name, template = 'template0') {
   return databaseUrl(name);
 }
 
-export const dropDatabase = (name) =>
-  onServer(sql`DROP DATABASE IF EXISTS ${quoted(name)} WITH (FORCE)`);
+export async function dropDatabase(name, triesLeft = 50) {
+  try {
+    await onServer(sql`DROP DATABASE IF EXISTS ${quoted(name)} WITH (FORCE)`);
+  } catch (error) {
+    // Only a superuser may cut short an autovacuum, so any other role has to wait for it.
+    const isBusy = [INSUFFICIENT_PRIVILEGE, OBJECT_IN_USE].includes(error.cause?.code);
+    if (!isBusy || triesLeft === 0) throw error;
+    await pause(200);
+    await dropDatabase(name, triesLeft - 1);
+  }
+}

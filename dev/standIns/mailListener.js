@@ -5,12 +5,19 @@ import { SMTPServer } from 'smtp-server';
 
 const CODE = new RegExp(`\\b\\d{${SIGN_IN.codeDigits}}\\b`);
 
-/** Takes mail by SMTP on loopback, and hands each sign-in code to `onCode({ email, code })`. */
-export async function startMailListener({ onCode, port = 0 }) {
+export const codeIn = ({ text }) => text?.match(CODE)?.[0];
+
+/**
+ * Takes mail by SMTP on loopback. It hands each message to `onMail`, and each sign-in code to
+ * `onCode({ email, code })`.
+ */
+export async function startMailListener({ onMail, onCode, port = 0 }) {
   async function read(stream, { envelope }) {
-    const code = (await simpleParser(stream)).text?.match(CODE)?.[0];
+    const mail = await simpleParser(stream);
+    onMail?.(mail);
+    const code = codeIn(mail);
     if (!code) return;
-    for (const { address } of envelope.rcptTo) await onCode({ email: address, code });
+    for (const { address } of envelope.rcptTo) await onCode?.({ email: address, code });
   }
 
   const smtp = new SMTPServer({

@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
 import { openDatabase } from '@transom/server/db/database';
 import { migrate } from '@transom/server/db/migrate';
 import { raw, sql } from '@transom/server/db/sql';
@@ -14,17 +13,6 @@ async function configure(url, name, settings) {
   await db.close();
 }
 
-// Only a superuser may cut short an autovacuum, so any other role has to wait for it.
-async function dropWhenFree(name, triesLeft = 50) {
-  try {
-    await dropDatabase(name);
-  } catch (error) {
-    if (triesLeft === 0) throw error;
-    await pause(200);
-    await dropWhenFree(name, triesLeft - 1);
-  }
-}
-
 /**
  * A new, migrated database. `drop` closes and removes it. `settings` are PostgreSQL's own, and
  * `beforeMigrating(db)` gets the database while it is still empty.
@@ -36,7 +24,7 @@ export async function throwAwayDatabase({ settings = {}, beforeMigrating } = {})
   const db = openDatabase(url);
   async function drop() {
     await db.close();
-    await dropWhenFree(name);
+    await dropDatabase(name);
   }
   try {
     await beforeMigrating?.(db);

@@ -1,39 +1,24 @@
-import { once } from 'node:events';
 import { after } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { codeIn, startMailListener } from '../../../dev/standIns/mailListener.js';
 import { eventually } from './checks.js';
 
-export const codeIn = ({ text }) => /\b\d{6}\b/.exec(text)[0];
+export { codeIn };
 
-/** A real SMTP listener on loopback for a test file. `stop` takes it down, `start` brings it back. */
+/** Keeps a test file's mail. `stop` takes its listener down, and `start` brings it back. */
 export async function openMailbox() {
   const messages = [];
-  let listener;
-  let port = 0;
+  const listen = (port) => startMailListener({ port, onMail: (mail) => messages.push(mail) });
+  let listener = await listen();
+  const { url } = listener;
+  const stop = () => listener.close();
 
-  async function start() {
-    listener = new SMTPServer({
-      disabledCommands: ['STARTTLS', 'AUTH'],
-      disableReverseLookup: true,
-      async onData(stream, session, done) {
-        messages.push(await simpleParser(stream));
-        done();
-      },
-    });
-    // A server that is killed drops its connection.
-    listener.on('error', () => {});
-    await once(listener.listen(port, '127.0.0.1'), 'listening');
-    port = listener.server.address().port;
-  }
-  const stop = () => new Promise((resolve) => listener.close(resolve));
-
-  await start();
   after(stop);
   return {
-    url: `smtp://127.0.0.1:${port}`,
-    start,
+    url,
     stop,
+    async start() {
+      listener = await listen(Number(new URL(url).port));
+    },
     next: () => eventually(() => messages.shift()),
   };
 }
