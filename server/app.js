@@ -51,6 +51,14 @@ function acceptEmptyBodies(app) {
   );
 }
 
+/** Many clients send every parameter, with those they have no value for left empty. */
+function dropEmptyQueryValues(app) {
+  app.addHook('preValidation', async (request) => {
+    const given = Object.entries(request.query).filter(([, value]) => value !== '');
+    request.query = Object.fromEntries(given);
+  });
+}
+
 /** A connection kept alive after its last answer would hold up the shutdown for over a minute. */
 function hangUpWhenClosing(app) {
   let closing = false;
@@ -75,6 +83,7 @@ export async function buildServer(options) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(notFound('address'), request, reply));
   acceptEmptyBodies(app);
+  dropEmptyQueryValues(app);
   hangUpWhenClosing(app);
 
   await app.register(helmet, SECURITY_HEADERS);

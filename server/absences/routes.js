@@ -1,5 +1,5 @@
 import { LIMITS } from '@transom/domain/limits';
-import { day, id, textUpTo } from '../http/schemas.js';
+import { day, id, optionalText, textUpTo } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody } from '../records/writes.js';
 import { ABSENCES, recordAbsence } from './absences.js';
@@ -7,7 +7,7 @@ import { ABSENCES, recordAbsence } from './absences.js';
 const absence = createBody({
   studentId: id,
   date: day,
-  note: textUpTo(LIMITS.paragraph).default(''),
+  note: optionalText(textUpTo(LIMITS.paragraph)).default(''),
 });
 
 export async function absenceRoutes(app) {

@@ -1,25 +1,30 @@
 import { messageProblems } from '@transom/domain/forms';
 import { ORDER } from '../db/paging.js';
-import { isoTime, matching, raw, sql } from '../db/sql.js';
+import { empty, isoTime, matching, raw, sql } from '../db/sql.js';
 import { found, refuseProblems } from '../http/refusals.js';
 import { id } from '../http/schemas.js';
 import { notify } from '../notifications/notify.js';
 import { nameOf } from '../records/reads.js';
 import { createOnce } from '../records/writes.js';
 
+const aboutRoom = (classroomId) => sql`AND m.parent_id IN (
+  SELECT id FROM walkthroughs WHERE classroom_id = ${classroomId}
+  UNION ALL SELECT id FROM observations WHERE classroom_id = ${classroomId})`;
+
 export const COMMENTS = {
   table: 'comments',
   what: 'comment',
   permission: 'readSchool',
-  filters: { parentId: id },
+  filters: { parentId: id, classroomId: id },
   order: ORDER.oldestFirst,
-  select: (viewer, { parentId }) => sql`
+  select: (viewer, { parentId, classroomId }) => sql`
     SELECT m.id, m.parent_id AS "parentId",
       CASE WHEN m.walkthrough_id IS NULL THEN 'observation' ELSE 'walkthrough' END AS "parentType",
       m.author_id AS uid, ${nameOf('m.author_id')} AS "authorName", m.text, ${isoTime('m.at')} AS at,
       m.at AS sort_key
     FROM comments m
-    WHERE m.environment_id = ${viewer.environmentId} ${matching({ 'm.parent_id': parentId })}`,
+    WHERE m.environment_id = ${viewer.environmentId} ${matching({ 'm.parent_id': parentId })}
+      ${classroomId ? aboutRoom(classroomId) : empty}`,
 };
 
 export const commentCount = (parentColumn) =>

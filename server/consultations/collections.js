@@ -45,13 +45,14 @@ export const VISITS = {
   table: 'visits',
   what: 'visit',
   permission: 'readSchool',
-  filters: { studentId: id },
+  filters: { studentId: id, classroomId: id },
   order: ORDER.newestFirst,
-  select: (viewer, { studentId }) => sql`
+  select: (viewer, { studentId, classroomId }) => sql`
     SELECT v.id, v.student_id AS "studentId", v.author_id AS "coachUid", ${nameOf('v.author_id')} AS "coachName",
       ${isoTime('v.scheduled_at')} AS "scheduledAt", v.status, v.version, v.scheduled_at AS sort_key
-    FROM visits v
-    WHERE v.environment_id = ${viewer.environmentId} ${matching({ 'v.student_id': studentId })}`,
+    FROM visits v ${joinStay('v.student_id', viewer.rosterDay)}
+    WHERE v.environment_id = ${viewer.environmentId}
+      ${matching({ 'v.student_id': studentId })} ${inRoom('v.student_id', classroomId)}`,
 };
 
 /** The children who are enrolled now. */
@@ -59,9 +60,9 @@ export const CONSULTATIONS = {
   table: 'consultations',
   what: 'consultation',
   permission: 'readSchool',
-  filters: { studentId: id },
+  filters: { studentId: id, classroomId: id },
   order: ORDER.newestFirst,
-  select: (viewer, { studentId }) => sql`
+  select: (viewer, { studentId, classroomId }) => sql`
     SELECT k.id, k.student_id AS "studentId", s.name AS "studentName", stay.classroom_name AS "classroomName",
       s.consultation_status AS status, k.coach_id AS "coachUid", ${nameOf('k.coach_id')} AS "coachName",
       ${isoTime('k.enrolled_at')} AS "enrolledAt", k.enrolled_at AS sort_key,
@@ -70,5 +71,5 @@ export const CONSULTATIONS = {
       ${embedded(VISITS, viewer, { studentId: raw('k.student_id') })} AS visits
     FROM consultations k JOIN students s ON s.id = k.student_id ${joinStay('k.student_id', viewer.rosterDay)}
     WHERE k.environment_id = ${viewer.environmentId} AND k.closed_at IS NULL
-      ${matching({ 'k.student_id': studentId })}`,
+      ${matching({ 'k.student_id': studentId })} ${inRoom('k.student_id', classroomId)}`,
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, text } from '../http/schemas.js';
+import { id, instant, optionalText, text } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody, editBody } from '../records/writes.js';
 import { closeConsultation, enrollChild } from './cases.js';
@@ -7,13 +7,19 @@ import { CONSULTATIONS, REQUESTS, VISITS } from './collections.js';
 import { approveRequest, declineRequest, remindPrincipals, submitRequest } from './requests.js';
 import { scheduleVisit, updateVisit } from './visits.js';
 
-const request = createBody({ studentId: id, reason: text });
-const decline = z.object({ reason: text.default('') });
-const visit = createBody({ studentId: id, scheduledAt: instant });
-const visitEdit = editBody({
-  scheduledAt: instant,
-  status: z.enum(['scheduled', 'done', 'cancelled']),
+const request = createBody({
+  studentId: id,
+  reason: text,
+  state: z.literal('pending', { error: 'must be pending until a principal decides' }).optional(),
 });
+const decline = z.object({ reason: optionalText().default('') });
+const status = z.enum(['scheduled', 'done', 'cancelled']);
+const visit = createBody({
+  studentId: id,
+  scheduledAt: instant,
+  status: status.default('scheduled'),
+});
+const visitEdit = editBody({ studentId: id, scheduledAt: instant, status });
 
 export async function consultationRoutes(app) {
   for (const collection of [REQUESTS, CONSULTATIONS, VISITS]) readRoutes(app, collection);

@@ -32,6 +32,13 @@ export const textUpTo = (most) =>
 
 export const filledTextUpTo = (most) => textUpTo(most).min(1, 'can’t be empty');
 
+/** Text that may be left out. Many clients write null for none, which reads as empty. */
+export const optionalText = (schema = text) =>
+  schema
+    .nullable()
+    .transform((value) => value ?? '')
+    .optional();
+
 export const byId = z.object({ id });
 
 /** A list's query string: paging, plus the list's own filters, all optional. */

@@ -7,7 +7,7 @@ import { empty, isoTime, matching, raw, sql } from '../db/sql.js';
 import { conflict, refuseProblems } from '../http/refusals.js';
 import { id as idSchema } from '../http/schemas.js';
 import { nameOf } from '../records/reads.js';
-import { applyEdit, createOnce, withLockedRecord } from '../records/writes.js';
+import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
 import { inRoom, joinStay } from '../students/stays.js';
 
 export const INCIDENTS = {
@@ -45,6 +45,9 @@ export const recordIncident = (db, viewer, incident) =>
 const changeOwn = (db, viewer, id, edit, columnsFor) =>
   withLockedRecord(db, viewer, INCIDENTS, id, (tx, stored) => {
     requireAuthor(viewer, stored.recordedBy, 'incident');
+    requireUnchanged(stored, edit, {
+      studentId: 'An incident’s child can’t be changed. Withdraw it and record a new one.',
+    });
     return applyEdit(tx, viewer, INCIDENTS, stored, edit, columnsFor);
   });
 

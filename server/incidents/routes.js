@@ -1,16 +1,17 @@
-import { id, instant, text } from '../http/schemas.js';
+import { id, instant, optionalText, text } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody, editBody } from '../records/writes.js';
 import { correctIncident, INCIDENTS, recordIncident, withdrawIncident } from './incidents.js';
 
 const fields = {
+  studentId: id,
   at: instant.optional(),
   type: text,
-  antecedent: text.optional(),
+  antecedent: optionalText(),
   behavior: text,
-  consequence: text.optional(),
+  consequence: optionalText(),
 };
-const recorded = createBody({ studentId: id, ...fields });
+const recorded = createBody(fields);
 
 export async function incidentRoutes(app) {
   readRoutes(app, INCIDENTS);

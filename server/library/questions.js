@@ -1,6 +1,7 @@
 import { JOURNEY_STAGES } from '@transom/domain/classrooms';
 import { SCHOOL_SOURCE, STARTER_SOURCE } from '@transom/domain/library';
 import { sql } from '../db/sql.js';
+import { id } from '../http/schemas.js';
 import { schoolEntries } from './shelves.js';
 import { STARTER_QUESTIONS } from './starter/questions.js';
 
@@ -18,3 +19,6 @@ export async function readQuestionSets(db, viewer) {
 }
 
 export const setForStage = (sets, stage) => sets.find(([first]) => first.stage === stage);
+
+/** A school's own questions have UUIDs, and the starter library's have names. */
+export const isSchoolQuestionId = (questionId) => id.safeParse(questionId).success;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { id, ids, text } from '../http/schemas.js';
+import { id, ids, optionalText } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody, editBody } from '../records/writes.js';
 import { NOTES } from './collection.js';
 import { addNote, deleteNote, editNote, shareNote } from './notes.js';
 
 const fields = {
-  title: text,
-  body: text,
+  title: optionalText(),
+  body: optionalText(),
   visibility: z.enum(['private', 'shared', 'public']),
   sharedWith: ids,
   attachmentIds: ids,

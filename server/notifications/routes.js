@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ORDER } from '../db/paging.js';
-import { empty, isoTime, sql } from '../db/sql.js';
-import { ids, listQuery, route } from '../http/schemas.js';
+import { empty, isoTime, matching, sql } from '../db/sql.js';
+import { id, ids, listQuery, route } from '../http/schemas.js';
 import { listRecords } from '../records/reads.js';
 import { getRoute, writeRoutes } from '../records/routes.js';
 
@@ -13,9 +13,9 @@ const NOTIFICATIONS = {
   what: 'notification',
   permission: 'readNotifications',
   order: ORDER.newestFirst,
-  select: (viewer) => sql`
+  select: (viewer, { studentId }) => sql`
     SELECT id, user_id AS uid, kind, target_path, body, read, ${isoTime('at')} AS at, at AS sort_key
-    FROM notifications WHERE ${ownFeed(viewer)}`,
+    FROM notifications WHERE ${ownFeed(viewer)} ${matching({ student_id: studentId })}`,
 };
 
 const countUnread = (db, viewer) =>
@@ -33,7 +33,9 @@ const chosenIds = z.object({ ids: ids.optional() });
 export async function notificationRoutes(app) {
   app.get(
     '/notifications',
-    route('readNotifications', 'Your feed, with the unread count', { querystring: listQuery() }),
+    route('readNotifications', 'Your feed, with the unread count', {
+      querystring: listQuery({ studentId: id }),
+    }),
     async ({ viewer, query }) => {
       const [page, count] = await Promise.all([
         listRecords(app.db, viewer, NOTIFICATIONS, query),

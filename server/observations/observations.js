@@ -9,7 +9,7 @@ import { NOTES } from '../notes/collection.js';
 import { attachmentIds, setPhotos } from '../photos/attachments.js';
 import { recordChange } from '../records/changes.js';
 import { embedded, nameOf, readRecord } from '../records/reads.js';
-import { applyEdit, createOnce, withLockedRecord } from '../records/writes.js';
+import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
 
 const RESPONSES = {
   table: 'observation_responses',
@@ -73,6 +73,7 @@ export const editObservation = (db, viewer, id, { addAttachmentIds = [], ...edit
     if (request !== stored.request || stored.attachmentIds.some((photo) => !kept.includes(photo))) {
       requireAuthor(viewer, stored.authorUid, 'observation');
     }
+    requireUnchanged(stored, edit, { classroomId: 'An observation’s classroom can’t be changed.' });
     const photos = [...new Set([...kept, ...addAttachmentIds])];
     return applyEdit(
       tx,

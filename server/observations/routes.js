@@ -14,7 +14,12 @@ const started = createBody({
   attachmentIds: ids.optional(),
   at: instant.optional(),
 });
-const edit = editBody({ request: text, attachmentIds: ids, addAttachmentIds: ids });
+const edit = editBody({
+  classroomId: id,
+  request: text,
+  attachmentIds: ids,
+  addAttachmentIds: ids,
+});
 const response = createBody({ text });
 
 export async function observationRoutes(app) {

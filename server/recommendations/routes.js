@@ -1,19 +1,27 @@
 import { LIMITS } from '@transom/domain/limits';
 import { z } from 'zod';
-import { filledTextUpTo, id, textUpTo } from '../http/schemas.js';
+import { filledTextUpTo, id, optionalText, textUpTo } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody, editBody } from '../records/writes.js';
-import { draftRecommendation, editDraft, RECOMMENDATIONS, shareDraft } from './recommendations.js';
+import {
+  draftRecommendation,
+  editDraft,
+  RECOMMENDATIONS,
+  shareDraft,
+  stateSchema,
+} from './recommendations.js';
 
 const label = filledTextUpTo(LIMITS.phrase);
 const paragraph = textUpTo(LIMITS.paragraph);
 const fields = {
+  studentId: id,
+  state: stateSchema,
   primaryFunctions: z.array(label).max(20),
   secondaryFields: z.record(label, paragraph),
-  preferredReinforcer: paragraph,
-  strengths: paragraph,
-  areasOfFocus: paragraph,
-  interventionsAttempted: paragraph,
+  preferredReinforcer: optionalText(paragraph),
+  strengths: optionalText(paragraph),
+  areasOfFocus: optionalText(paragraph),
+  interventionsAttempted: optionalText(paragraph),
 };
 const draft = createBody(fields).partial().extend({ studentId: id });
 

@@ -7,6 +7,7 @@ import { found } from '../http/refusals.js';
  *   table, what               'visits', 'visit'; its routes are under /visits
  *   permission                who may list and get it
  *   filters                   the list's query string, as schemas
+ *   getFilters                optional: the same for getting one record
  *   select(viewer, filters)   the rows the viewer may see, with `id` and `sort_key`;
  *                             `filters.whole` is set when one record is read in full
  *   order                     one of ORDER
@@ -15,8 +16,9 @@ import { found } from '../http/refusals.js';
 
 const asItIs = (row) => row;
 
-export async function readRecord(db, viewer, { select, present = asItIs, what }, id) {
-  return present(found(await readListed(db, select(viewer, { whole: true }), id), what));
+export async function readRecord(db, viewer, { select, present = asItIs, what }, id, filters) {
+  const query = select(viewer, { ...filters, whole: true });
+  return present(found(await readListed(db, query, id), what));
 }
 
 export async function listRecords(db, viewer, { select, order, present = asItIs }, query) {

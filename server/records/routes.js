@@ -1,12 +1,13 @@
+import { z } from 'zod';
 import { byId, listQuery, route } from '../http/schemas.js';
 import { listRecords, readRecord } from './reads.js';
 
 export function getRoute(app, collection) {
-  const { table, what, permission } = collection;
+  const { table, what, permission, getFilters = {} } = collection;
   app.get(
     `/${table}/:id`,
-    route(permission, `Get one ${what}`, { params: byId }),
-    ({ viewer, params }) => readRecord(app.db, viewer, collection, params.id),
+    route(permission, `Get one ${what}`, { params: byId, querystring: z.object(getFilters) }),
+    ({ viewer, params, query }) => readRecord(app.db, viewer, collection, params.id, query),
   );
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { join, raw, sql } from '../db/sql.js';
-import { conflict } from '../http/refusals.js';
+import { conflict, invalid } from '../http/refusals.js';
 import { id as idSchema } from '../http/schemas.js';
 import { recordChange } from './changes.js';
 import { readRecord } from './reads.js';
@@ -12,6 +12,15 @@ export const createBody = (fields) => z.object({ id: idSchema.optional(), ...fie
 
 /** The body of an edit: any of the fields, and the version that the editor started from. */
 export const editBody = (fields) => z.object({ version: z.int32(), ...fields }).partial();
+
+/** Refuses another value for a field that this write can't set. `reasons` has a message by field. */
+export function requireUnchanged(record, given, reasons) {
+  for (const [field, reason] of Object.entries(reasons)) {
+    if (given[field] !== undefined && given[field] !== record[field]) {
+      throw invalid({ [field]: reason });
+    }
+  }
+}
 
 /**
  * Stores a record once, however often it is sent. `create(tx, insert, id)` runs only the first time

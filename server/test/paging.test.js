@@ -66,3 +66,32 @@ test('a limit over 200 or a made-up cursor is refused', async () => {
     }
   }
 });
+
+test('lists narrow by room and by child, and a case follows a child who moved', async () => {
+  const own = await addSchool(server);
+  const { rooms, children } = own;
+  const [moved, stayed] = [children['0206'], children['0201']];
+  for (const studentId of [moved, stayed]) {
+    await own.coach.post(`/students/${studentId}/enroll`);
+    await add(own, 'visits', { studentId, scheduledAt: '2026-10-05T15:00:00Z' });
+    await own.coach.post(`${(await add(own, 'recommendations', { studentId })).path}/share`);
+  }
+  const listed = async (list, field) => pluck(await itemsOf(own.principal, list), field);
+  for (const list of ['/consultations', '/visits', '/recommendations']) {
+    assert.deepEqual(await listed(`${list}?classroomId=${rooms.Maple}`, 'studentId'), [moved]);
+    assert.deepEqual(await listed(`${list}?classroomId=${rooms.Cedar}`, 'studentId'), [stayed]);
+    assert.deepEqual(await listed(`${list}?studentId=${stayed}`, 'studentId'), [stayed]);
+  }
+  assert.deepEqual(await listed(`/notifications?studentId=${stayed}`, 'kind'), [
+    'recommendation',
+    'visit',
+    'enrollment',
+  ]);
+
+  const { id: parentId } = await add(own, 'observations', { classroomId: rooms.Cedar });
+  await add(own, 'comments', { parentType: 'observation', parentId, text: 'Cedar' });
+  await add(own, 'comments', { text: 'Maple' });
+  for (const room of ['Maple', 'Cedar']) {
+    assert.deepEqual(await listed(`/comments?classroomId=${rooms[room]}`, 'text'), [room]);
+  }
+});

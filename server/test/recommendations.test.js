@@ -51,6 +51,15 @@ test('no answer to a principal or teacher changes when a draft is written', asyn
   assertLike(await itemsOf(coach, `${list}&state=draft`), [{ id, state: 'draft', ...ADVICE }]);
 });
 
+test('a coach gets a draft only by asking for one', async () => {
+  const { path } = await add(school, 'recommendations');
+  await assertRefused(coach.send('GET', path), 404);
+  assertLike(await coach.get(`${path}?state=draft`), { state: 'draft' });
+  for (const caller of [principal, mapleTeacher]) {
+    await assertRefused(caller.send('GET', `${path}?state=draft`), 404);
+  }
+});
+
 test('once shared, both read it and nobody edits it', async () => {
   const studentId = children['0102'];
   const { path } = await add(school, 'recommendations', { studentId, ...ADVICE });

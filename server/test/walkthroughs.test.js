@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { partAOf } from '@transom/domain/fidelity';
 import { assertLike, assertRefused, pluck } from './support/checks.js';
@@ -85,6 +86,15 @@ test('a draft keeps the school’s questions it began with when they are rewritt
   assertLike(await add(school, 'walkthroughs', draft('A poem')), {
     partB: [{ text: 'What is on the easel?', answer: 'A poem' }],
   });
+});
+
+test('a draft’s own wording counts only for a school’s own questions', async () => {
+  const school = await addSchool(server);
+  const [{ questionId: starter }] = await answersFor(school, school.rooms.Maple);
+  for (const ids of [['made-up'], [starter], [randomUUID(), starter]]) {
+    const partB = ids.map((questionId) => ({ questionId, text: 'Anything?', answer: '' }));
+    await assertRefused(tryToAdd(school, 'walkthroughs', { stage: 2, partB }), 422, /required/);
+  }
 });
 
 test('the room’s FOI is from the latest observed, not the latest sent', async () => {

@@ -4,7 +4,7 @@ import { SIGHTING_LABELS } from '@transom/domain/focus';
 import { z } from 'zod';
 import { pageOfList } from '../db/paging.js';
 import { found } from '../http/refusals.js';
-import { id, instant, listQuery, route, text } from '../http/schemas.js';
+import { id, instant, listQuery, optionalText, route, text } from '../http/schemas.js';
 import { readQuestionSets, setForStage } from '../library/questions.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody, editBody } from '../records/writes.js';
@@ -19,17 +19,23 @@ const oncePer = (field, entry) =>
 
 const rating = z.int().min(0).max(TOP_RATING).nullable();
 const wording = z.object({ text, required: z.boolean(), choices: z.array(text) }).partial();
-const answers = {
+const fields = {
+  classroomId: id,
+  status: z
+    .literal('submitted', { error: 'must be submitted, because drafts stay on the phone' })
+    .optional(),
   partA: oncePer('domain', z.object({ domain: z.enum(FOI_DOMAINS), rating })),
-  partB: oncePer('questionId', wording.extend({ questionId: text, answer: text })),
+  partB: oncePer(
+    'questionId',
+    wording.extend({ questionId: text, answer: optionalText().default('') }),
+  ),
   focusSeen: z.enum(Object.keys(SIGHTING_LABELS)).nullish(),
 };
 const submitted = createBody({
-  classroomId: id,
   observedAt: instant.optional(),
   stage: z.literal(JOURNEY_STAGES).optional(),
   focusId: id.nullish(),
-  ...answers,
+  ...fields,
 });
 const questionFilters = {
   classroomId: id,
@@ -41,7 +47,7 @@ export async function walkthroughRoutes(app) {
   readRoutes(app, WALKTHROUGHS);
   writeRoutes(app, [
     ['POST /walkthroughs', 'lead', 'Submit a walkthrough', submitWalkthrough, submitted],
-    ['PATCH /walkthroughs/:id', 'lead', 'Correct your own', correctWalkthrough, editBody(answers)],
+    ['PATCH /walkthroughs/:id', 'lead', 'Correct your own', correctWalkthrough, editBody(fields)],
   ]);
 
   app.get(

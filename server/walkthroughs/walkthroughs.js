@@ -1,6 +1,5 @@
 import { partAOf, rateFidelity, ratingsOf } from '@transom/domain/fidelity';
 import { walkthroughProblems } from '@transom/domain/forms';
-import { STARTER_SOURCE } from '@transom/domain/library';
 import { z } from 'zod';
 import { requireAuthor } from '../access/records.js';
 import { currentStage } from '../classrooms/queries.js';
@@ -9,10 +8,10 @@ import { ORDER } from '../db/paging.js';
 import { empty, isoTime, matching, raw, sql } from '../db/sql.js';
 import { found, invalid, refuseProblems } from '../http/refusals.js';
 import { id as idSchema } from '../http/schemas.js';
-import { readQuestionSets, setForStage } from '../library/questions.js';
+import { isSchoolQuestionId, readQuestionSets, setForStage } from '../library/questions.js';
 import { recordChange } from '../records/changes.js';
 import { embedded, nameOf } from '../records/reads.js';
-import { applyEdit, createOnce, withLockedRecord } from '../records/writes.js';
+import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
 
 const wholeColumns = (viewer) => sql`,
   (SELECT strategy FROM focuses WHERE id = w.focus_id) AS "focusStrategy",
@@ -60,10 +59,8 @@ function withAnswers(questions, answers) {
  * rewrite its own questions meanwhile, so for those a draft may bring the wording that it had.
  */
 async function questionsAsked(tx, viewer, { classroomId, partB, stage }) {
-  const sets = await readQuestionSets(tx, viewer);
-  const answered = sets.find((set) => set.some(({ id }) => id === partB[0]?.questionId));
-  const bringsWording = stage && partB.length > 0 && partB.every(({ text }) => text);
-  if (bringsWording && answered?.[0].source !== STARTER_SOURCE) {
+  const bringsWording = ({ questionId, text }) => text && isSchoolQuestionId(questionId);
+  if (stage && partB.length > 0 && partB.every(bringsWording)) {
     return partB.map((asked) => ({
       required: false,
       choices: [],
@@ -72,6 +69,8 @@ async function questionsAsked(tx, viewer, { classroomId, partB, stage }) {
       stage,
     }));
   }
+  const sets = await readQuestionSets(tx, viewer);
+  const answered = sets.find((set) => set.some(({ id }) => id === partB[0]?.questionId));
   return answered ?? setForStage(sets, await readStage(tx, viewer, classroomId));
 }
 
@@ -100,6 +99,7 @@ export const submitWalkthrough = (db, viewer, walkthrough) =>
 export const correctWalkthrough = (db, viewer, id, edit) =>
   withLockedRecord(db, viewer, WALKTHROUGHS, id, (tx, stored) => {
     requireAuthor(viewer, stored.authorUid, 'walkthrough');
+    requireUnchanged(stored, edit, { classroomId: 'A walkthrough’s classroom can’t be changed.' });
     const questions = stored.partB.map((asked) => ({ ...asked, id: asked.questionId }));
     const { partA, partB, focusSeen } = { ...stored, ...edit };
     const tidied = {
