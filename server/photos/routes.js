@@ -36,6 +36,7 @@ export async function photoRoutes(app) {
     '/attachments',
     route('lead', 'Upload a photo in the field “file”, with an optional “id”', {
       consumes: ['multipart/form-data'],
+      form: z.object({ id: id.optional(), file: z.file() }),
     }),
     async (request) => {
       const { bytes, ...upload } = await readUpload(request);

@@ -35,6 +35,19 @@ test('/openapi.json describes every route, its input and who may call it', async
   });
 });
 
+test('/openapi.json describes a photo upload and the form of a refusal', async () => {
+  const { paths, components } = await signedOut.get('/openapi.json');
+  const { requestBody, responses } = paths['/attachments'].post;
+  assertLike(requestBody.content['multipart/form-data'].schema, {
+    required: ['file'],
+    properties: { id: { type: 'string' }, file: { format: 'binary' } },
+  });
+  assertLike(responses, { 200: {}, default: { $ref: '#/components/responses/Refusal' } });
+  assertLike(components.responses.Refusal.content['application/json'].schema, {
+    required: ['code', 'message'],
+  });
+});
+
 test('/config gives the minimum version that the back office set', async () => {
   assertLike(await signedOut.get('/config'), { minVersion: '0.0.0' });
   const iosUrl = 'https://example.org/store';
