@@ -5,13 +5,16 @@ export function unsentRecords(items) {
   const records = new Map();
   for (const item of items) {
     const earlier = records.get(item.recordId);
+    const unsent = earlier?.unsent.refusal ? earlier.unsent : item;
     records.set(item.recordId, {
       ...earlier,
       ...item.preview,
       id: item.recordId,
       isNew: earlier?.isNew ?? item.action === 'create',
       removed: item.action === 'remove' && !item.refusal,
-      unsent: earlier?.unsent.refusal ? earlier.unsent : item,
+      unsent,
+      // The next version went to the other edit, which claiming it would overwrite unseen.
+      ...(isConflict(unsent) && { version: unsent.body.version }),
     });
   }
   return [...records.values()];

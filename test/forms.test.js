@@ -84,6 +84,18 @@ test('an edit that meets a newer one keeps both texts', async () => {
   await server.patch(`/notes/${id}`, { body: 'From the office' });
   await tap('Save note');
   await see('Not sent', 'From the phone', 'From the office');
+
+  // Resent with the other text out of sight, it must be refused again.
+  phone.kill();
+  phone.keysUnder('transom.cache.').forEach((key) => phone.rows.delete(key));
+  phone.goOffline();
+  phone.launch();
+  await tap('Notes', 'From the phone', 'Edit and resend', 'Save note');
+  await see('Queued');
+  phone.goOnline();
+  phone.bringToFront();
+  await see('Not sent', 'From the phone', 'From the office');
+
   await tap('Edit and resend', 'Add it to my text', 'Save note');
   await phone.allSent();
   expect((await server.get(`/notes/${id}`)).body).toBe('From the phone\n\nFrom the office');

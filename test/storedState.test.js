@@ -105,6 +105,14 @@ describe('a phone saved by release 1.0.0', () => {
     await typed('Draft incident');
   });
 
+  test('gives up its drafts and unsent work at sign-out, when asked to', async () => {
+    phone.goOffline();
+    phone.launch();
+    await tap('Settings', 'Sign out', 'Discard 24 drafts and unsent items', 'Sign out');
+    await see('Email me a code');
+    expect(['transom.draft.', 'transom.outbox.'].flatMap(phone.keysUnder)).toEqual([]);
+  });
+
   test('sends what was queued, and what was refused once it is retried', async () => {
     phone.launch();
     await tap('7 items couldn’t be sent');
