@@ -42,3 +42,9 @@ export function describeSightings(sightings) {
   });
   return `Checked on ${counted(sightings.length, 'walkthrough')}: ${listed(counts)}.`;
 }
+
+/** What to make of a focus's figures. It never claims that the focus caused a change. */
+export function focusCaution({ strategy, after }) {
+  if (after) return 'Many things besides the focus can move it.';
+  return `The next ${strategy.kind === 'practice' ? 'walkthrough' : 'period’s results'} will show the change.`;
+}

@@ -40,3 +40,6 @@ export const listed = (words) =>
   words.length < 2
     ? words.join('')
     : `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
+
+/** Joins the facts that are known with middle dots. */
+export const dotted = (...facts) => facts.filter(Boolean).join(' · ');

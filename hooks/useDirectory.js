@@ -1,6 +1,5 @@
-import { compareText } from '@transom/domain/text';
+import { compareText, dotted } from '@transom/domain/text';
 import { ROUTES } from '@/config/routes';
-import { dotted } from '@/utils/words';
 import { useRead } from './useRead';
 
 const byName = (a, b) => compareText(a.name, b.name);

@@ -1,8 +1,5 @@
 export const capitalized = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Joins the facts that are known with middle dots. */
-export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
-
 export function initials(name) {
   const words = name.trim().split(/\s+/);
   const ends = words.length > 1 ? [words[0], words[words.length - 1]] : words;

@@ -1,3 +1,4 @@
+import { dotted } from '@transom/domain/text';
 import { Avatar } from '@/components/Avatar';
 import { DeclineSheet } from '@/components/behavior/DeclineSheet';
 import { RequestDetails } from '@/components/behavior/RequestDetails';
@@ -9,7 +10,6 @@ import { useViewer } from '@/contexts/ViewerContext';
 import { useAction } from '@/hooks/useAction';
 import { useRead } from '@/hooks/useRead';
 import { useSheet } from '@/hooks/useSheet';
-import { dotted } from '@/utils/words';
 
 export function RequestScreen({ route }) {
   const { id } = route.params;

@@ -1,5 +1,6 @@
 import { gradeLabel } from '@transom/domain/classrooms';
 import { regulationLabel } from '@transom/domain/profile/roster';
+import { dotted } from '@transom/domain/text';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ChildOverview } from '@/components/child/ChildOverview';
@@ -10,7 +11,6 @@ import { useViewer } from '@/contexts/ViewerContext';
 import { useJumps } from '@/hooks/useJumps';
 import { useRead } from '@/hooks/useRead';
 import { isGone } from '@/services/readCache';
-import { dotted } from '@/utils/words';
 
 const describe = ({ classroomName, grade, onRoster, programModel, regulated, persona }) =>
   dotted(

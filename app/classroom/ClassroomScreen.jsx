@@ -1,5 +1,5 @@
 import { gradeLabel } from '@transom/domain/classrooms';
-import { countedChildren } from '@transom/domain/text';
+import { countedChildren, dotted } from '@transom/domain/text';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { RoomOverview } from '@/components/classroom/RoomOverview';
@@ -12,7 +12,6 @@ import { useViewer } from '@/contexts/ViewerContext';
 import { useClassroom } from '@/hooks/useClassroom';
 import { useSavedDraft } from '@/hooks/useDraft';
 import { useJumps } from '@/hooks/useJumps';
-import { dotted } from '@/utils/words';
 
 const RECORD_TABS = {
   Walkthroughs: RoomWalkthroughs,

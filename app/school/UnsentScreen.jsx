@@ -1,3 +1,4 @@
+import { dotted } from '@transom/domain/text';
 import { TextButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Line } from '@/components/Flow';
@@ -8,7 +9,7 @@ import { Blank } from '@/components/states/Blank';
 import { Text } from '@/components/Text';
 import { useQueuedItems } from '@/hooks/useOutbox';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { capitalized, dotted } from '@/utils/words';
+import { capitalized } from '@/utils/words';
 
 // These are shown on the screen of the record they belong to.
 const PARTS = ['comment', 'response', 'photo'];

@@ -1,7 +1,7 @@
+import { dotted } from '@transom/domain/text';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/hooks/useSession';
 import { toast } from '@/utils/toast';
-import { dotted } from '@/utils/words';
 import { IconCircle } from '../Avatar';
 import { Stack } from '../Flow';
 import { Row } from '../Row';

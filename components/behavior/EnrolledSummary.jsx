@@ -1,7 +1,8 @@
 import { CONSULTATION_LABELS } from '@transom/domain/behavior';
+import { dotted } from '@transom/domain/text';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
 import { useSheet } from '@/hooks/useSheet';
-import { capitalized, dotted } from '@/utils/words';
+import { capitalized } from '@/utils/words';
 import { Avatar } from '../Avatar';
 import { ChildRow } from '../ChildRow';
 import { Stack } from '../Flow';

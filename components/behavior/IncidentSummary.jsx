@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { dotted } from '@transom/domain/text';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { dotted } from '@/utils/words';
 import { Avatar } from '../Avatar';
 import { ListCard } from '../ListCard';
 import { UnsentTag } from '../outbox/UnsentTag';

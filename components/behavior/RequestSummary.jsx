@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { RECENT_DAYS } from '@transom/domain/behavior';
 import { dayOf, daysBetween } from '@transom/domain/calendar';
-import { counted } from '@transom/domain/text';
+import { counted, dotted } from '@transom/domain/text';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { dotted } from '@/utils/words';
 import { Avatar } from '../Avatar';
 import { ListCard } from '../ListCard';
 import { Panel } from '../Panel';

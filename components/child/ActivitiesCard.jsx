@@ -1,5 +1,5 @@
 import { BAND_LABELS } from '@transom/domain/figures';
-import { dotted } from '@/utils/words';
+import { dotted } from '@transom/domain/text';
 import { Card } from '../Card';
 import { Stack } from '../Flow';
 import { Foldout } from '../Foldout';

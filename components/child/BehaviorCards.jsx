@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { TREND_WEEKS } from '@transom/domain/behavior';
+import { dotted } from '@transom/domain/text';
 import { useState } from 'react';
 import { useWithUnsent } from '@/hooks/useOutbox';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { capitalized, dotted } from '@/utils/words';
+import { capitalized } from '@/utils/words';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { WeeklyBars } from '../charts/WeeklyBars';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { CONSULTATION_LABELS } from '@transom/domain/behavior';
+import { dotted } from '@transom/domain/text';
 import { CONSULTATION_STATUS } from '@/constants/labels';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { dotted } from '@/utils/words';
 import { coachLabel, VisitRows } from '../behavior/EnrolledSummary';
 import { Card } from '../Card';
 import { Row } from '../Row';

@@ -1,9 +1,14 @@
-import { describeSightings, isReviewDue, showFocusFigure } from '@transom/domain/focus';
+import {
+  describeSightings,
+  focusCaution,
+  isReviewDue,
+  showFocusFigure,
+} from '@transom/domain/focus';
+import { dotted } from '@transom/domain/text';
 import { ROUTES } from '@/config/routes';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useAction } from '@/hooks/useAction';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { dotted } from '@/utils/words';
 import { AskFirst } from '../AskFirst';
 import { Card } from '../Card';
 import { Line } from '../Flow';
@@ -16,12 +21,12 @@ import { StrategyBody } from './StrategiesCard';
 function BeforeAndAfter({ strategy, baseline, after }) {
   const { date } = useSchoolClock();
   const taken = (figure) => figure.period ?? date(figure.date);
+  const caution = focusCaution({ strategy, after });
   if (!after) {
-    const next = strategy.kind === 'practice' ? 'walkthrough' : 'period’s results';
     return (
       <Text kind="quiet">
-        {strategy.topic} started at {showFocusFigure(strategy, baseline)} ({taken(baseline)}). The
-        next {next} will show the change.
+        {strategy.topic} started at {showFocusFigure(strategy, baseline)} ({taken(baseline)}).{' '}
+        {caution}
       </Text>
     );
   }
@@ -36,7 +41,7 @@ function BeforeAndAfter({ strategy, baseline, after }) {
         <Tile figure={showFocusFigure(strategy, after)} caption={`After · ${taken(after)}`} />
       </Tiles>
       <Text kind="small">
-        {strategy.topic} before and after. Many things besides the focus can move it.
+        {strategy.topic} before and after. {caution}
       </Text>
     </>
   );

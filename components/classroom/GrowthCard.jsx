@@ -1,10 +1,14 @@
 import { directionOf, isGiven, showChangeBetween, showScore } from '@transom/domain/figures';
-import { growthHeadline, growthOutlook } from '@transom/domain/profile/wording';
+import {
+  growthHeadline,
+  growthOutlook,
+  growthPoints,
+  NO_GROWTH_TITLES,
+} from '@transom/domain/profile/wording';
 import { countedChildren } from '@transom/domain/text';
 import { StyleSheet } from 'react-native';
 import { color, DIRECTION_TONE, space, tone } from '@/constants/theme';
 import { useSheet } from '@/hooks/useSheet';
-import { showDate } from '@/utils/dates';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { ScoreLine } from '../charts/ScoreLine';
@@ -28,12 +32,6 @@ function Headline({ growth }) {
   );
 }
 
-const NO_GROWTH = {
-  baseline: 'Baseline recorded',
-  unassessed: 'Nobody assessed yet',
-  unmatched: 'No growth figure',
-};
-
 function movers({ growth, children }, direction) {
   const rows = growth.moves
     .filter((move) => move.direction === direction)
@@ -51,15 +49,8 @@ function movers({ growth, children }, direction) {
 }
 
 export function GrowthCard({ profile, onChoosePeriods, ref }) {
-  const { growth, growthState, line, today } = profile;
+  const { growth, growthState, line } = profile;
   const [sheet, open] = useSheet();
-  const points = line.map(({ name, mean, meanCount, start, scored }) => ({
-    name,
-    note: isGiven(mean) && meanCount < growth?.matched && `${meanCount} of the ${growth.matched}`,
-    score: mean,
-    gap: start > today ? `Opens ${showDate(start)}` : `${scored} of ${profile.children.length} in`,
-  }));
-
   return (
     <Card
       ref={ref}
@@ -71,13 +62,13 @@ export function GrowthCard({ profile, onChoosePeriods, ref }) {
       ) : (
         <Stack gap="xs">
           <Text kind="heading" color={color.link}>
-            {NO_GROWTH[growthState]}
+            {NO_GROWTH_TITLES[growthState]}
           </Text>
           <Text kind="quiet">{growthOutlook(profile)}</Text>
         </Stack>
       )}
       {line.some(({ mean }) => isGiven(mean)) && (
-        <ScoreLine label="Mean brain score" points={points} />
+        <ScoreLine label="Mean brain score" points={growthPoints(profile)} />
       )}
       <Line wraps spread gap="none" style={styles.foot}>
         <Tags>

@@ -1,8 +1,8 @@
 import { gradeLabel } from '@transom/domain/classrooms';
 import { isGiven, showAge, showScore } from '@transom/domain/figures';
-import { filterBySearch } from '@transom/domain/text';
+import { dotted, filterBySearch } from '@transom/domain/text';
 import { useState } from 'react';
-import { capitalized, dotted } from '@/utils/words';
+import { capitalized } from '@/utils/words';
 import { Card } from '../Card';
 import { ChildRow } from '../ChildRow';
 import { Chips } from '../Chips';

@@ -1,8 +1,7 @@
 import { STRATEGY_KIND_LABELS } from '@transom/domain/profile/strategies';
-import { countedChildren, listed } from '@transom/domain/text';
+import { countedChildren, dotted, listed } from '@transom/domain/text';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useSheet } from '@/hooks/useSheet';
-import { dotted } from '@/utils/words';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { Line, Stack } from '../Flow';

@@ -4,9 +4,9 @@ import {
   SHARP_FALL_POINTS,
   showChangeBetween,
 } from '@transom/domain/figures';
+import { dotted } from '@transom/domain/text';
 import { CONSULTATION_STATUS } from '@/constants/labels';
 import { tone } from '@/constants/theme';
-import { dotted } from '@/utils/words';
 import { Card } from '../Card';
 import { ChildRow } from '../ChildRow';
 import { Stack } from '../Flow';

@@ -1,7 +1,6 @@
 import { bandOf, isGiven, showChange, showChangeBetween, showScore } from '@transom/domain/figures';
 import { childrenByMeasure } from '@transom/domain/profile/measures';
-import { countedChildren } from '@transom/domain/text';
-import { dotted } from '@/utils/words';
+import { countedChildren, dotted } from '@transom/domain/text';
 
 // A measure is a room's skill, EF domain or intelligence area.
 

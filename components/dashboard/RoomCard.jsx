@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { gradeLabel } from '@transom/domain/classrooms';
 import { growthLabel } from '@transom/domain/dashboard';
 import { NEEDS_IMPROVEMENT_BELOW } from '@transom/domain/figures';
-import { dotted } from '@/utils/words';
+import { dotted } from '@transom/domain/text';
 import { ListCard } from '../ListCard';
 import { FidelityTag, ProgramBadge, Tag, Tags } from '../Tag';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { dotted } from '@transom/domain/text';
 import { VISIBILITY } from '@/constants/labels';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useWithUnsent } from '@/hooks/useOutbox';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { dotted } from '@/utils/words';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { Stack } from '../Flow';

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { rateFidelity, ratingsOf, showFoi, TOP_RATING } from '@transom/domain/fidelity';
+import { dotted } from '@transom/domain/text';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
-import { capitalized, dotted } from '@/utils/words';
+import { capitalized } from '@/utils/words';
 import { ListCard } from '../ListCard';
 import { UnsentTag } from '../outbox/UnsentTag';
 import { CountTag, FidelityTag, Tag, Tags } from '../Tag';

@@ -73,3 +73,22 @@ export function growthOutlook({ growthState, compared, line, children, today }) 
       : `${next.scored || 'None'} ${isOrAre(next.scored)} in so far.`;
   return `Growth appears once there are ${next.name} scores for ${needed}. ${progress}`;
 }
+
+export const NO_GROWTH_TITLES = {
+  baseline: 'Baseline recorded',
+  unassessed: 'Nobody assessed yet',
+  unmatched: 'No growth figure',
+  noChildren: 'No growth figure',
+};
+
+/** The growth line's points. `gap` says why one has no score, and `note` that it lacks some of the children. */
+export const growthPoints = ({ line, growth, children, today }) =>
+  line.map(({ name, start, mean, meanCount, scored }) => ({
+    name,
+    score: mean,
+    gap:
+      start > today
+        ? `Opens ${moment(start).format('MMM D')}`
+        : `${scored} of ${children.length} in`,
+    note: mean !== null && meanCount < growth?.matched && `${meanCount} of the ${growth.matched}`,
+  }));

@@ -17,6 +17,6 @@ export async function readUserProfile(db, { uid, tokenHash = null }) {
 /** The other principals and coaches: the people a note can be shared with. */
 export const selectColleagues = (viewer) => sql`
   SELECT u.id, u.id AS uid, u.name, u.role, u.name AS sort_key
-  FROM memberships m JOIN users u ON u.id = m.user_id
-  WHERE m.environment_id = ${viewer.environmentId} AND m.active
+  FROM users u WHERE u.id = ANY (ARRAY(
+      SELECT user_id FROM memberships m WHERE m.environment_id = ${viewer.environmentId} AND m.active))
     AND u.role = ANY (${APP_ROLES}) AND u.id <> ${viewer.uid}`;

@@ -48,22 +48,25 @@ export const rosterJson = (viewer, scoreColumns) =>
     FROM enrollments e JOIN students s ON s.id = e.student_id
     WHERE e.classroom_id = c.id AND e.during @> ${viewer.rosterDay}::date`);
 
+// OFFSET 0 keeps these two reading child by child. Merged into a join, they scan the whole school.
 const incidentsJson = (viewer) =>
   jsonRows(sql`
-    SELECT s.id AS "studentId", s.name AS "displayName", i.type, i.antecedent,
-      ${schoolDate(viewer, 'i.at')} AS date,
+    SELECT e.student_id AS "studentId", (SELECT name FROM students WHERE id = e.student_id) AS "displayName",
+      i.type, i.antecedent, ${schoolDate(viewer, 'i.at')} AS date,
       extract(hour FROM i.at AT TIME ZONE ${viewer.timeZone}) AS hour
-    FROM enrollments e JOIN incidents i USING (student_id) JOIN students s ON s.id = e.student_id
-    WHERE e.classroom_id = c.id AND NOT i.withdrawn AND e.during @> ${schoolDate(viewer, 'i.at')}
-      AND i.at >= ${startOfDay(viewer, recentSince(viewer.today, 2))}
+    FROM enrollments e, LATERAL (
+      SELECT at, type, antecedent FROM incidents WHERE student_id = e.student_id AND NOT withdrawn
+        AND at >= (SELECT ${startOfDay(viewer, recentSince(viewer.today, 2))}) OFFSET 0) i
+    WHERE e.classroom_id = c.id AND e.during @> ${schoolDate(viewer, 'i.at')}
     ORDER BY i.at DESC`);
 
 const absencesJson = (viewer) =>
   jsonRows(sql`
-    SELECT s.id AS "studentId", s.name AS "displayName"
-    FROM enrollments e JOIN absences a USING (student_id) JOIN students s ON s.id = e.student_id
-    WHERE e.classroom_id = c.id AND e.during @> a.date
-      AND a.date BETWEEN ${recentSince(viewer.today)} AND ${viewer.today}`);
+    SELECT e.student_id AS "studentId", (SELECT name FROM students WHERE id = e.student_id) AS "displayName"
+    FROM enrollments e, LATERAL (
+      SELECT FROM absences WHERE student_id = e.student_id AND e.during @> date
+        AND date BETWEEN ${recentSince(viewer.today)} AND ${viewer.today} OFFSET 0) a
+    WHERE e.classroom_id = c.id`);
 
 const latestBomReportsJson = (viewer) =>
   jsonRows(sql`

@@ -5,8 +5,6 @@ import { text } from './text.js';
 
 export const CARD_PADDING = [9, 12];
 
-export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
-
 export const shortDate = (day) => moment(day).format('MMM D');
 
 export const pill = (words, tone) =>

@@ -1,10 +1,11 @@
 import { foiLabel, showFoi, TOP_RATING } from '@transom/domain/fidelity';
+import { FOI_TONE } from '@transom/domain/palette';
+import { dotted } from '@transom/domain/text';
 import { columns, drawing, sized, stack } from '../page/blocks.js';
 import { COLOR, TONE, TYPE } from '../page/look.js';
-import { card, dotted, shortDate } from '../page/parts.js';
+import { card, shortDate } from '../page/parts.js';
 import { text } from '../page/text.js';
 
-const LEVEL_TONES = { High: TONE.green, Moderate: TONE.amber, Low: TONE.red };
 const PIP = 10;
 
 const outOfTop = (rating) => `${rating} of ${TOP_RATING}`;
@@ -28,7 +29,7 @@ export function fidelityCard({ foi: { level, mean, partA, date } }) {
     ? 'The level on the school’s record. The first walkthrough will replace it.'
     : 'The first walkthrough sets the room’s level.';
   return card('Fidelity', date && dotted(outOfTop(showFoi(mean)), shortDate(date)), [
-    text(foiLabel(level), { ...TYPE.heading, color: (LEVEL_TONES[level] ?? TONE.plain).text }),
+    text(foiLabel(level), { ...TYPE.heading, color: TONE[FOI_TONE[level] ?? 'plain'].text }),
     date ? stack(partA.map(ratingRow), 0.5) : text(unwalked, TYPE.quiet),
   ]);
 }

@@ -1,7 +1,13 @@
-import { describeSightings, isReviewDue, showFocusFigure } from '@transom/domain/focus';
+import {
+  describeSightings,
+  focusCaution,
+  isReviewDue,
+  showFocusFigure,
+} from '@transom/domain/focus';
+import { dotted } from '@transom/domain/text';
 import { columns, panel, stack } from '../page/blocks.js';
 import { TONE, TYPE } from '../page/look.js';
-import { card, dotted, shortDate } from '../page/parts.js';
+import { card, shortDate } from '../page/parts.js';
 import { text } from '../page/text.js';
 import { strategyPanel } from './strategy.js';
 
@@ -15,10 +21,7 @@ function beforeAndAfter({ strategy, baseline, after }) {
     ];
     return panel(stack(lines), { fill: tone.tint });
   }
-  const next = strategy.kind === 'practice' ? 'walkthrough' : 'period’s results';
-  const caution = after
-    ? 'Many things besides the focus can move it.'
-    : `The next ${next} will show the change.`;
+  const caution = focusCaution({ strategy, after });
   return stack(
     [
       columns([tile('Before', baseline, TONE.plain), tile('After', after, TONE.purple)]),

@@ -1,25 +1,30 @@
 import { directionOf, isGiven, showScore } from '@transom/domain/figures';
-import { growthHeadline, growthOutlook } from '@transom/domain/profile/wording';
+import { DIRECTION_TONE } from '@transom/domain/palette';
+import {
+  growthHeadline,
+  growthOutlook,
+  growthPoints,
+  NO_GROWTH_TITLES,
+} from '@transom/domain/profile/wording';
 import { drawing } from '../page/blocks.js';
 import { COLOR, TONE, TYPE } from '../page/look.js';
-import { card, headline, pill, pills, shortDate } from '../page/parts.js';
+import { card, headline, pill, pills } from '../page/parts.js';
 import { text } from '../page/text.js';
 
-const DIRECTION_TONES = { rose: TONE.green, held: TONE.purple, fell: TONE.red };
 const [HIGHEST, LOWEST, AXIS] = [17, 42, 52];
 // A small change must not fill the chart's height.
 const LEAST_SPAN = 10;
 
 const centered = (words, style) => text(words, { ...style, align: 'center', lines: 1 });
 
-const scoreLine = ({ line, children, today }) =>
+const scoreLine = (line) =>
   drawing(AXIS + 13, ({ doc, width, place }) => {
     const slot = width / line.length;
-    const means = line.map(({ mean }) => mean).filter(isGiven);
+    const means = line.map(({ score }) => score).filter(isGiven);
     const [least, most] = [Math.min(...means), Math.max(...means)];
     const perPoint = (LOWEST - HIGHEST) / Math.max(most - least, LEAST_SPAN);
     const heightOf = (mean) => (LOWEST + HIGHEST) / 2 - (mean - (least + most) / 2) * perPoint;
-    const dots = line.flatMap(({ mean }, at) =>
+    const dots = line.flatMap(({ score: mean }, at) =>
       isGiven(mean) ? [[slot * (at + 0.5), heightOf(mean)]] : [],
     );
 
@@ -33,21 +38,20 @@ const scoreLine = ({ line, children, today }) =>
     doc.lineWidth(0.8).moveTo(0, AXIS).lineTo(width, AXIS).stroke(COLOR.edge);
     for (const dot of dots) doc.circle(...dot, 3.6).fill(TONE.purple.fill);
 
-    line.forEach(({ name, mean, start, scored }, at) => {
+    line.forEach(({ name, score: mean, gap, note }, at) => {
       const put = (words, style, top) => place(centered(words, style), slot * at, top, slot);
-      const gap =
-        start > today ? `Opens ${shortDate(start)}` : `${scored} of ${children.length} in`;
+      const remark = isGiven(mean) ? note : gap;
       if (isGiven(mean)) put(showScore(mean), TYPE.strong, heightOf(mean) - HIGHEST);
-      else put(gap, { ...TYPE.small, size: 7.5 }, AXIS - 12);
+      if (remark) put(remark, { ...TYPE.small, size: 7.5 }, AXIS - 12);
       put(name, TYPE.small, AXIS + 3);
     });
   });
 
 export function growthCard(brief) {
   const { growth, growthState, line } = brief;
-  const chart = line.some(({ mean }) => isGiven(mean)) && scoreLine(brief);
+  const chart = line.some(({ mean }) => isGiven(mean)) && scoreLine(growthPoints(brief));
   if (!growth) {
-    const state = growthState === 'baseline' ? 'Baseline recorded' : 'No growth figure';
+    const state = NO_GROWTH_TITLES[growthState];
     return card('Growth', chart ? 'Mean brain score' : null, [
       text(state, { ...TYPE.heading, color: (chart ? TONE.purple : TONE.plain).text }),
       text(growthOutlook(brief), TYPE.quiet),
@@ -55,11 +59,11 @@ export function growthCard(brief) {
     ]);
   }
 
-  const moves = Object.entries(DIRECTION_TONES).map(([direction, tone]) =>
-    pill(`${growth[direction]} ${direction}`, tone),
+  const moves = Object.entries(DIRECTION_TONE).map(([direction, tone]) =>
+    pill(`${growth[direction]} ${direction}`, TONE[tone]),
   );
   return card('Growth', `${growth.from.name} to ${growth.to.name}`, [
-    headline(growthHeadline(growth), DIRECTION_TONES[directionOf(growth.points)]),
+    headline(growthHeadline(growth), TONE[DIRECTION_TONE[directionOf(growth.points)]]),
     chart,
     pills(moves),
   ]);

@@ -1,9 +1,9 @@
 import { gradeLabel } from '@transom/domain/classrooms';
-import { countedChildren } from '@transom/domain/text';
+import { countedChildren, dotted } from '@transom/domain/text';
 import moment from 'moment';
 import { columns, drawing } from '../page/blocks.js';
 import { COLOR, TONE, TYPE } from '../page/look.js';
-import { dotted, pill } from '../page/parts.js';
+import { pill } from '../page/parts.js';
 import { text } from '../page/text.js';
 
 const HEIGHT = 70;

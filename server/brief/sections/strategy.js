@@ -1,7 +1,8 @@
 import { STRATEGY_KIND_LABELS } from '@transom/domain/profile/strategies';
+import { dotted } from '@transom/domain/text';
 import { columns, panel, sized, stack } from '../page/blocks.js';
 import { TONE, TYPE } from '../page/look.js';
-import { dotted, list } from '../page/parts.js';
+import { list } from '../page/parts.js';
 import { text } from '../page/text.js';
 
 const ACCENT = { ...TYPE.strong, color: TONE.highlight.text };

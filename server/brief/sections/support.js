@@ -1,8 +1,8 @@
 import { NEEDS_IMPROVEMENT_BELOW, SHARP_FALL_POINTS, showScore } from '@transom/domain/figures';
-import { countedChildren, isOrAre, listed } from '@transom/domain/text';
+import { countedChildren, dotted, isOrAre, listed } from '@transom/domain/text';
 import { columns, drawing, panel, sized, stack } from '../page/blocks.js';
 import { COLOR, TONE, TYPE } from '../page/look.js';
-import { card, dotted, headline, moreInApp } from '../page/parts.js';
+import { card, headline, moreInApp } from '../page/parts.js';
 import { text } from '../page/text.js';
 import { childName } from './childName.js';
 
