@@ -1,4 +1,5 @@
 import { gradeLabel } from '@transom/domain/classrooms';
+import { PANES } from '@transom/domain/palette';
 import { countedChildren, dotted } from '@transom/domain/text';
 import moment from 'moment';
 import { columns, drawing } from '../page/blocks.js';
@@ -13,11 +14,11 @@ const BADGE_ROOM = 56;
 
 /** The four-pane window over a door, standing on (x, y). */
 function drawFan(doc, x, y, radius) {
-  const turn = Math.PI / COLOR.panes.length;
+  const turn = Math.PI / PANES.length;
   const onRim = (edge) =>
     `${x - radius * Math.cos(edge * turn)} ${y - radius * Math.sin(edge * turn)}`;
   doc.lineWidth(radius / 10).lineJoin('round');
-  COLOR.panes.forEach((fill, pane) => {
+  PANES.forEach((fill, pane) => {
     doc.path(`M${x} ${y} L${onRim(pane)} A${radius} ${radius} 0 0 1 ${onRim(pane + 1)} Z`);
     doc.fillAndStroke(fill, COLOR.deepPurple);
   });
