@@ -24,14 +24,21 @@ export function sortResults(child, periods) {
       .filter(({ periodId }) => periodId === id)
       .sort((a, b) => (a.date < b.date ? 1 : -1)),
   );
-  return { ...child, byPeriod };
+  // A spread would give every child a shape of its own, and slow down each later read of it.
+  return Object.assign({}, child, { byPeriod });
 }
 
+/** Null and −1 both mean no period. Used as an index, either would slow down every lookup. */
+const resultsIn = (child, periodIndex) =>
+  (periodIndex ?? -1) < 0 ? [] : child.byPeriod[periodIndex];
+
 /** The period's latest validated result that has the score. A partial retest hides nothing. */
-export const usableResult = (child, periodIndex, pick) =>
-  child.byPeriod[periodIndex]?.find(
-    (result) => result.validation === 'validated' && isGiven(pick(result)),
-  );
+export function usableResult(child, periodIndex, pick) {
+  for (const result of resultsIn(child, periodIndex)) {
+    if (result.validation === 'validated' && isGiven(pick(result))) return result;
+  }
+  return undefined;
+}
 
 export function usableScore(child, periodIndex, pick) {
   const result = usableResult(child, periodIndex, pick);
@@ -71,10 +78,11 @@ export const latestScores = (child, group) =>
     .sort((a, b) => a.value - b.value || compareText(a.name, b.name));
 
 /** Where a child stands in a period. Their best result counts, so a pending retest undoes nothing. */
+export const bestStatus = (validations) =>
+  VALIDATIONS.find((validation) => validations.includes(validation)) ?? 'notAssessed';
+
 export const assessmentStatus = (child, periodIndex) =>
-  VALIDATIONS.find((validation) =>
-    child.byPeriod[periodIndex]?.some((result) => result.validation === validation),
-  ) ?? 'notAssessed';
+  bestStatus(resultsIn(child, periodIndex).map(({ validation }) => validation));
 
 /** `child.stays` are their times in the room being read. */
 export const takenInRoom = (child, { date }) =>

@@ -92,6 +92,8 @@ export async function buildServer(options) {
   await app.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
+    // A screen's answer is compressed in less time than a stream takes to set up.
+    syncThreshold: 65_536,
     globalDecompression: false,
   });
   await app.register(swagger, openApiOptions);

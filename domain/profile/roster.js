@@ -33,11 +33,10 @@ export function describeChild(child, periods) {
 /** A roster row. `gap` says why the child has no brain score as recent as the room's picture. */
 export function rosterRow(child, periods, { to }) {
   const behind = to !== null && latestScore(child, BRAIN).periodIndex < to;
-  return {
-    ...describeChild(child, periods),
+  return Object.assign(describeChild(child, periods), {
     lowestSkill: child.latestSkills[0]?.name ?? null,
     gap: behind ? missingScoreReason(child, periods, to) : null,
-  };
+  });
 }
 
 /** `rows` are in name order, which a stable sort keeps for ties. */

@@ -1,6 +1,6 @@
 import { recentSince } from '@transom/domain/behavior';
 import { schoolDate, startOfDay } from '../db/schoolTime.js';
-import { jsonRow, jsonRows, raw, sql } from '../db/sql.js';
+import { empty, jsonRow, jsonRows, raw, sql } from '../db/sql.js';
 import { schoolEntries } from '../library/shelves.js';
 import { periodsJson } from '../periods/queries.js';
 
@@ -22,6 +22,15 @@ export const roomColumns = (viewer) => sql`
 
 export const thisYearsRooms = (viewer) =>
   sql`classrooms c WHERE c.environment_id = ${viewer.environmentId} AND c.year = ${viewer.year}`;
+
+/** This year's rooms with today's children. `more` adds columns for `students s`. */
+export const readRoomsWithChildren = (db, viewer, more = empty) =>
+  db.rows(sql`
+    SELECT c.id, c.name, ${jsonRows(sql`
+      SELECT s.id, s.name AS "displayName", s.student_number AS "studentNumber" ${more}
+      FROM enrollments e JOIN students s ON s.id = e.student_id
+      WHERE e.classroom_id = c.id AND e.during @> ${viewer.rosterDay}::date`)} AS children
+    FROM ${thisYearsRooms(viewer)} ORDER BY c.name`);
 
 export const HEADLINE_SCORES = raw(
   'period_id AS "periodId", date, validation, brain_score AS "brainScore", neuro_age AS "neuroAge"',

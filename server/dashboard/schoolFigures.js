@@ -3,7 +3,7 @@ import { HEADLINE_SCORES, rosterJson, thisYearsRooms } from '../classrooms/queri
 import { jsonRows, sql } from '../db/sql.js';
 import { periodsJson } from '../periods/queries.js';
 
-export const readRosters = (db, viewer) =>
+const readRosters = (db, viewer) =>
   db.row(sql`
     SELECT ${periodsJson(viewer)} AS periods, ${jsonRows(sql`
       SELECT c.id, c.name, ${rosterJson(viewer, HEADLINE_SCORES)} AS children

@@ -41,8 +41,9 @@ export function openDatabase(connectionString, { onError = () => {} } = {}) {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Compiling a plan takes longer than running any statement here. Dates are read as ISO text.
-    options: '-c jit=off -c datestyle=ISO',
+    // Compiling a plan takes longer than running any statement here.
+    // A school's rows are in memory, where an index beats a scan. Dates are read as ISO text.
+    options: '-c jit=off -c random_page_cost=1.1 -c datestyle=ISO',
   });
   // Without both listeners, a database restart would end the process.
   pool.on('error', () => {});

@@ -36,7 +36,7 @@ export const NOTES = {
   select: (viewer, { classroomId, studentId, observationId, scope, search, whole }) => sql`
     SELECT n.id, n.author_id AS "authorUid", ${nameOf('n.author_id')} AS "authorName",
       n.title, n.body, n.visibility, n.shared_with AS "sharedWith",
-      ARRAY(SELECT name FROM users WHERE id = ANY (n.shared_with) ORDER BY name) AS "sharedWithNames",
+      ARRAY(SELECT ${nameOf('reader')} FROM unnest(n.shared_with) reader ORDER BY 1) AS "sharedWithNames",
       n.classroom_id AS "classroomId", (SELECT name FROM classrooms WHERE id = n.classroom_id) AS "classroomName",
       n.student_id AS "studentId", (SELECT name FROM students WHERE id = n.student_id) AS "studentName",
       n.observation_id AS "observationId", ${attachmentIds('note_id', 'n.id')} AS "attachmentIds",

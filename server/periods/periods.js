@@ -1,8 +1,8 @@
 import { sum } from '@transom/domain/figures';
 import { ASSESSMENT_STATUSES, extensionProblems, periodState } from '@transom/domain/periods';
-import { assessmentStatus, byChildName, sortResults } from '@transom/domain/scores';
+import { bestStatus, byChildName } from '@transom/domain/scores';
 import { compareText } from '@transom/domain/text';
-import { readRosters } from '../dashboard/schoolFigures.js';
+import { readRoomsWithChildren } from '../classrooms/queries.js';
 import { sql } from '../db/sql.js';
 import { conflict, found, refuseProblems } from '../http/refusals.js';
 import { recordChange } from '../records/changes.js';
@@ -36,7 +36,12 @@ export async function readPeriod(app, viewer, id) {
 
 /** Every room's children, each with where they stand in the period. */
 export async function readPeriodRooms(db, viewer, period) {
-  const { rooms } = await readRosters(db, viewer);
+  const rooms = await readRoomsWithChildren(
+    db,
+    viewer,
+    sql`,
+    ARRAY(SELECT validation FROM assessments WHERE student_id = s.id AND period_id = ${period.id}) AS validations`,
+  );
   return rooms
     .sort((a, b) => compareText(a.name, b.name))
     .map(({ id, name, children }) => ({
@@ -45,7 +50,7 @@ export async function readPeriodRooms(db, viewer, period) {
       children: children.sort(byChildName).map((child) => ({
         id: child.id,
         displayName: child.displayName,
-        status: assessmentStatus(sortResults(child, [period]), 0),
+        status: bestStatus(child.validations),
       })),
     }));
 }

@@ -11,7 +11,9 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
 });
+// Each of its threads keeps memory of its own.
 sharp.cache(false);
+sharp.concurrency(1);
 
 function notAPhoto() {
   throw invalid({ file: NOT_A_PHOTO });
@@ -23,7 +25,8 @@ const asJpeg = (bytes, size, fit) =>
     .rotate()
     .resize(size, size, { fit, withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    // Optimized coding would hold the whole picture in memory to save a few percent.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer();
 
 /** An upload as an upright JPEG and its thumbnail. */

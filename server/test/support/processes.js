@@ -1,11 +1,15 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { eventually } from './checks.js';
 
 const pathOf = (file) => fileURLToPath(new URL(file, import.meta.url));
 
+const START_FLAGS = JSON.parse(readFileSync(pathOf('../../../package.json'))).scripts.start.match(
+  /--\S+/g,
+);
 const OPTIONAL = { HOST: '', PORT: '0', PUSH_GATEWAY_URL: '', RATE_LIMIT_PER_MINUTE: '' };
 
 // Neither the developer's .env nor their shell may point a test at a real service.
@@ -30,7 +34,11 @@ export const settingsFor = ({ databaseUrl }, mailbox) => ({
 
 /** The production server in a process of its own, until the test `t` ends. */
 export async function spawnServer(t, settings) {
-  const child = spawn(process.execPath, [pathOf('../../main.js')], launchOptions(settings));
+  const child = spawn(
+    process.execPath,
+    [...START_FLAGS, pathOf('../../main.js')],
+    launchOptions(settings),
+  );
   const ended = once(child, 'close');
   t.after(() => child.kill('SIGKILL') && ended);
 
