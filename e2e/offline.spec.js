@@ -181,6 +181,7 @@ test('a draft left for weeks doesn’t backdate today’s record', async ({ page
   await phone.choose('Tantrum');
 
   await page.clock.setFixedTime(now);
+  await page.reload();
   await phone.type('What did the child do?', 'Lay on the floor');
   await phone.tap('Save incident');
   await expect

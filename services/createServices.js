@@ -36,7 +36,8 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
       Promise.allSettled([
         cache.clear(),
         photos.forgetSeen(),
-        dropSentPhotos(),
+        // Another tab of a browser may have saved work, and its photos, since this one started.
+        Promise.all([drafts.load(), outbox.load()]).then(dropSentPhotos),
         forgetSharedPdfs(),
       ]),
   });
