@@ -15,6 +15,7 @@ import { Boundary } from '@/components/states/Boundary';
 import { openTarget } from '@/config/targets';
 import { TABS } from '@/constants/tabs';
 import { color } from '@/constants/theme';
+import { useViewer } from '@/contexts/ViewerContext';
 import { useLayout } from '@/hooks/useLayout';
 import { usePushRegistration } from '@/hooks/usePush';
 import { RecoveryScreen } from './auth/RecoveryScreen';
@@ -91,6 +92,8 @@ function Frame({ state, navigation, children }) {
 export function SchoolNavigator({ push, startsAtHome, onOpened }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
+  const { isPrincipal } = useViewer();
+  const screens = STACK_SCREENS.filter(([, path]) => isPrincipal || !path.startsWith('write/'));
   usePushRegistration();
 
   useEffect(() => {
@@ -116,7 +119,7 @@ export function SchoolNavigator({ push, startsAtHome, onOpened }) {
         layout={(props) => <Frame {...props} />}
       >
         <Pages.Screen name="Tabs" component={TabsScreen} />
-        {STACK_SCREENS.map(([name, , screen]) => (
+        {screens.map(([name, , screen]) => (
           <Pages.Screen key={name} name={name} getComponent={screen} />
         ))}
       </Pages.Navigator>

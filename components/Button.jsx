@@ -27,11 +27,16 @@ function usePress({ onPress, needsConnection, busy }) {
   };
 }
 
+/** `grows` takes up spare width, by that share if it is a number. */
 export function Button({ title, icon, kind = 'primary', grows, label, ...action }) {
   const { offline, press } = usePress(action);
   const look = offline ? 'offline' : kind;
   return (
-    <Tap {...press} label={label} style={[styles.button, styles[look], grows && styles.grows]}>
+    <Tap
+      {...press}
+      label={label}
+      style={[styles.button, styles[look], grows && { flexGrow: Number(grows) }]}
+    >
       {action.busy ? (
         <ActivityIndicator aria-hidden color={INK[look]} />
       ) : (
@@ -85,7 +90,6 @@ const styles = StyleSheet.create({
   outline: { backgroundColor: color.card, borderColor: color.purple },
   danger: { backgroundColor: color.card, borderColor: tone.red.fill },
   offline: { backgroundColor: color.row, borderColor: color.outline, borderStyle: 'dashed' },
-  grows: { flexGrow: 1 },
   textButton: { ...centered, flexDirection: 'row', flexShrink: 1, gap: space.xs },
   snug: { marginVertical: -10 },
   iconButton: { ...centered, width: TOUCH_SIZE, borderRadius: radius.round },

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '@/constants/theme';
+import { singleTap } from '@/utils/singleTap';
 
 /** Anything that can be pressed. Without `onPress` it is a plain view. */
 export function Tap({ onPress, label, style, ...props }) {
@@ -8,7 +9,7 @@ export function Tap({ onPress, label, style, ...props }) {
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={singleTap(onPress)}
       style={({ pressed, hovered }) => [
         styles.target,
         style,

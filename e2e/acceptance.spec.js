@@ -178,6 +178,8 @@ test('9. a closed period reopens, and can’t be extended into the past', async 
     end: '2026-10-02',
   });
 
+  await phone.type('New end date', addDays(today, 3650));
+  await expect(phone.text('Check the year.')).toBeVisible();
   await phone.type('New end date', addDays(today, 3));
   await phone.tap('Extend period');
   await expect(phone.card('Fall')).toContainText('Extended');

@@ -149,6 +149,31 @@ test('a principal requests a consultation, and learns if a colleague decided fir
   await expect(phone.card('Request')).toContainText('Met the family today');
 });
 
+test('a double tap never presses what its first half brought up', async ({ phone, school }) => {
+  await phone.open(`/write/walkthrough?classroomId=${school.rooms.Maple}`, school.principal);
+  await phone.button('Continue to Part B').dblclick();
+  await expect(phone.button('Continue to review')).toBeVisible();
+});
+
+test('a draft is found again under unsent work, and pasted control characters are dropped', async ({
+  phone,
+  school,
+}) => {
+  await phone.open(`/write/note?studentId=${school.children['0106']}`, school.principal);
+  await phone.type('Title', 'Half\0 a thought 🙂');
+  await phone.open('/settings');
+  await phone.tap('Unsent work 1 draft');
+  await phone.tap('Open');
+  await phone.tap('Save note');
+  await expect(phone.heading('Everything is sent')).toBeVisible();
+  expect(await itemsOf(school.principal, '/notes')).toMatchObject([
+    { title: 'Half a thought 🙂', studentName: 'Mateo Ruiz' },
+  ]);
+
+  await phone.open('/write/note', school.coach);
+  await expect(phone.heading('Dashboard')).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ timezoneId: 'Pacific/Auckland' });
 

@@ -7,6 +7,17 @@ import { toast } from '@/utils/toast';
 
 export const STORAGE_FULL = 'This phone’s storage is full, so this could not be saved on it.';
 
+/** The viewer's drafts in the open school. A draft's name is its `kind` of form, then its `subject`. */
+export function useSavedDrafts() {
+  const prefix = `${useViewer().scope}/`;
+  return Object.values(useStore(useServices().drafts.store))
+    .filter(({ key }) => key.startsWith(prefix))
+    .map((draft) => {
+      const [kind, subject] = draft.key.slice(prefix.length).split('/');
+      return { ...draft, kind, subject };
+    });
+}
+
 /** The values of a form's saved draft, if it has one. */
 export function useSavedDraft(name) {
   const key = `${useViewer().scope}/${name}`;

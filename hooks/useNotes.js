@@ -43,8 +43,8 @@ export function useNotes() {
   return { read: { ...latest, ...paging }, notes, scope, setScope, search, setSearch };
 }
 
-export const noteDraftName = ({ id, observationId, studentId, classroomId } = {}) =>
-  `note/${id ?? observationId ?? studentId ?? classroomId ?? 'new'}`;
+export const noteDraftName = ({ id, about, observationId, studentId, classroomId } = {}) =>
+  `note/${id ?? about ?? observationId ?? studentId ?? classroomId ?? 'new'}`;
 
 const BLANK_NOTE = {
   title: '',

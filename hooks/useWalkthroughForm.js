@@ -65,7 +65,7 @@ export function useWalkthroughForm({ id, classroomId }) {
     original,
     draft,
     save,
-    waitingFor: !draft.changed && awaited,
+    waitingFor: awaited,
     rate,
     answer: (questionId, answer) =>
       draft.change(({ partB }) => ({

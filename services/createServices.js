@@ -36,8 +36,7 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
       Promise.allSettled([
         cache.clear(),
         photos.forgetSeen(),
-        // Another tab of a browser may have saved work, and its photos, since this one started.
-        Promise.all([drafts.load(), outbox.load()]).then(dropSentPhotos),
+        dropSentPhotos(),
         forgetSharedPdfs(),
       ]),
   });
@@ -52,10 +51,11 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
     onSettled: cache.refresh,
   });
 
-  const dropSentPhotos = () =>
+  // Drafts first: a photo moves from a draft to the outbox, never back.
+  const dropSentPhotos = async () =>
     photos.unsent.keepOnly([
-      ...drafts.all().flatMap(({ values }) => values.attachmentIds ?? []),
-      ...outbox.photoIds(),
+      ...(await drafts.allAnywhere()).flatMap(({ values }) => values.attachmentIds ?? []),
+      ...(await outbox.photoIds()),
     ]);
 
   /** The app may have been killed between queueing a new record and dropping its draft. */

@@ -123,7 +123,10 @@ export function createOutbox({ storage, currentUid, send, onSettled }) {
     store: saved.store,
     load,
     all: inOrder,
-    photoIds: () => [...arriving, ...saved.all()].flatMap(({ photoIds = [] }) => photoIds),
+    photoIds: async () =>
+      [...(await saved.allAnywhere()), ...arriving, ...saved.all()].flatMap(
+        ({ photoIds = [] }) => photoIds,
+      ),
 
     /** Queues `{ uid, environmentId, kind, recordId, parentId, action, body, photoIds, preview }`. */
     add(write) {

@@ -16,17 +16,22 @@ export function createSavedRecords(storage, prefix, isWhole) {
   const store = createStore(() => ({}));
   const write = (key, record) => storage.setItem(prefix + key, JSON.stringify(record));
 
+  async function read() {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const rows = await storage.multiGet(keys);
+    const records = rows.map(([key, text]) => [key.slice(prefix.length), parsed(text)]);
+    return Object.fromEntries(records.filter(([, record]) => record && isWhole(record)));
+  }
+
   return {
     store,
     get: (key) => store.getState()[key],
     all: () => Object.values(store.getState()),
 
-    async load() {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      const rows = await storage.multiGet(keys);
-      const records = rows.map(([key, text]) => [key.slice(prefix.length), parsed(text)]);
-      store.setState(Object.fromEntries(records.filter(([, record]) => record && isWhole(record))));
-    },
+    load: async () => store.setState(await read()),
+
+    /** With those that another tab of a browser has saved since this one loaded. */
+    allAnywhere: async () => [...Object.values(await read()), ...Object.values(store.getState())],
 
     /** The record is in memory at once. The promise says whether it was also saved. */
     async put(key, record) {

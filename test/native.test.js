@@ -16,6 +16,7 @@ import {
   Platform,
 } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { singleTap } from '@/utils/singleTap';
 import { holdPhone } from './support/phone';
 import { offerPicture } from './support/camera';
 import { openServer, PRINCIPAL } from './support/server';
@@ -184,3 +185,16 @@ if (Platform.OS === 'android') {
     open.mockRestore();
   });
 }
+
+test('the second half of a double tap is dropped, and a later or distant tap is not', () => {
+  const onPress = jest.fn();
+  const touch = (timestamp, pageY) =>
+    singleTap(() => onPress(timestamp))({ nativeEvent: { timestamp, pageX: 100, pageY } });
+  [
+    [1000, 700],
+    [1200, 704],
+    [1500, 704],
+    [1600, 300],
+  ].forEach((tapAt) => touch(...tapAt));
+  expect(onPress.mock.calls.flat()).toEqual([1000, 1500, 1600]);
+});

@@ -120,7 +120,8 @@ describe('a phone saved by release 1.0.0', () => {
       await waitFor(() => expect(screen.queryAllByText('Retry').length).toBe(refused));
       await tap('Retry');
     }
-    await see('Everything is sent');
+    await waitFor(() => expect(phone.keysUnder('transom.outbox.')).toEqual([]));
+    expect(screen.getAllByText('Draft')).toHaveLength(8);
 
     const all = async (path, field) =>
       (await server.list(path, 'riverbend')).map((record) => record[field]).sort();

@@ -32,12 +32,13 @@ export function ClassroomScreen({ route, navigation }) {
   const actions = (
     <>
       <Button
-        grows
+        grows={12}
         icon="walk"
         title={resumes ? 'Resume walkthrough' : 'Start walkthrough'}
         onPress={() => navigation.navigate('WalkthroughForm', { classroomId })}
       />
       <Button
+        grows
         kind="outline"
         title="Observe"
         onPress={() => navigation.navigate('ObservationForm', { classroomId })}

@@ -1,5 +1,5 @@
 import { ROLE_LABELS } from '@transom/domain/roles';
-import { counted } from '@transom/domain/text';
+import { counted, dotted } from '@transom/domain/text';
 import { SchoolChoices } from '@/components/auth/SchoolChoices';
 import { SignOutSheet } from '@/components/auth/SignOutSheet';
 import { Avatar } from '@/components/Avatar';
@@ -12,13 +12,16 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
+import { useSavedDrafts } from '@/hooks/useDraft';
 import { useQueuedItems } from '@/hooks/useOutbox';
 import { useSheet } from '@/hooks/useSheet';
 
 export function SettingsScreen({ navigation }) {
   const { version } = useServices();
   const { name, email, role, school, environments, isPrincipal } = useViewer();
-  const { length: unsent } = useQueuedItems();
+  const { length: queued } = useQueuedItems();
+  const { length: drafts } = useSavedDrafts();
+  const unsent = dotted(queued && counted(queued, 'item'), drafts && counted(drafts, 'draft'));
   const [sheet, open] = useSheet();
   return (
     <Page title="Settings">
@@ -64,7 +67,7 @@ export function SettingsScreen({ navigation }) {
           <Row
             icon="cloud-upload-outline"
             title="Unsent work"
-            subtitle={unsent ? counted(unsent, 'item') : 'Everything is sent'}
+            subtitle={unsent || 'Everything is sent'}
             onPress={() => navigation.navigate('Unsent')}
           />
         </Stack>

@@ -21,7 +21,7 @@ export function ChildOverview({ profile, jumps }) {
         <Card role="region" aria-label="Summary">
           <ScoreTiles student={student} onPress={() => jumps.to('scores')}>
             <Tile
-              figure={CONSULTATION_LABELS[status]}
+              figure={status === 'none' ? 'No' : CONSULTATION_LABELS[status]}
               caption="consultation"
               tone={CONSULTATION_STATUS[status].tone}
               onPress={() => jumps.to('consultation')}

@@ -9,6 +9,7 @@ import { countedChildren } from '@transom/domain/text';
 import { StyleSheet } from 'react-native';
 import { color, DIRECTION_TONE, space, tone } from '@/constants/theme';
 import { useSheet } from '@/hooks/useSheet';
+import { SmallDoorway } from '../art/SmallDoorway';
 import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { ScoreLine } from '../charts/ScoreLine';
@@ -51,6 +52,7 @@ function movers({ growth, children }, direction) {
 export function GrowthCard({ profile, onChoosePeriods, ref }) {
   const { growth, growthState, line } = profile;
   const [sheet, open] = useSheet();
+  const unassessed = growthState === 'unassessed';
   return (
     <Card
       ref={ref}
@@ -61,10 +63,13 @@ export function GrowthCard({ profile, onChoosePeriods, ref }) {
         <Headline growth={growth} />
       ) : (
         <Stack gap="xs">
-          <Text kind="heading" color={color.link}>
+          {unassessed && <SmallDoorway icon="trending-up" />}
+          <Text kind="heading" color={color.link} centered={unassessed}>
             {NO_GROWTH_TITLES[growthState]}
           </Text>
-          <Text kind="quiet">{growthOutlook(profile)}</Text>
+          <Text kind="quiet" centered={unassessed}>
+            {growthOutlook(profile)}
+          </Text>
         </Stack>
       )}
       {line.some(({ mean }) => isGiven(mean)) && (

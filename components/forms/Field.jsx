@@ -5,6 +5,9 @@ import { Line, Stack } from '../Flow';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+// Pasted text can hold a NUL or half a surrogate pair, which nobody can see and the server refuses.
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
 export function Problem({ text, ref }) {
   if (!text) return null;
   return (
@@ -45,7 +48,7 @@ export function Field({
         aria-label={label}
         aria-invalid={Boolean(problem)}
         placeholderTextColor={color.muted}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(text.replace(UNSTORABLE, ''))}
         // The page does the scrolling, which keeps the cursor above the keyboard.
         {...(lines && { multiline: true, scrollEnabled: false })}
         style={[

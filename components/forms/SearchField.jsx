@@ -18,7 +18,7 @@ export function SearchField({ label, value, onChange }) {
         maxLength={LIMITS.phrase}
         value={value}
         onChangeText={onChange}
-        style={styles.input}
+        style={[styles.input, value === '' && styles.empty]}
       />
       <View style={styles.lens}>
         <Icon name="search" color={color.muted} />
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: TOUCH_SIZE - 2,
   },
+  empty: { paddingRight: 0 },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -7,6 +7,18 @@ import { Line } from '../Flow';
 import { Panel } from '../Panel';
 import { Text } from '../Text';
 
+export function Discard({ onConfirm }) {
+  return (
+    <AskFirst
+      snug
+      title="Discard"
+      question="Discard what wasn’t sent?"
+      warning="It exists only on this phone, so it will be lost."
+      onConfirm={onConfirm}
+    />
+  );
+}
+
 /** Why the server refused a queued item, and what can be done with it. Nothing for any other item. */
 export function Refused({ item, onEdit, onDiscarded }) {
   const { outbox } = useServices();
@@ -26,13 +38,7 @@ export function Refused({ item, onEdit, onDiscarded }) {
         {!isConflict(item) && (
           <TextButton snug title="Retry" onPress={() => outbox.retry(item).then(outbox.flush)} />
         )}
-        <AskFirst
-          snug
-          title="Discard"
-          question="Discard what wasn’t sent?"
-          warning="It exists only on this phone, so it will be lost."
-          onConfirm={discard}
-        />
+        <Discard onConfirm={discard} />
       </Line>
     </Panel>
   );

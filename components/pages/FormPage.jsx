@@ -7,6 +7,7 @@ import { Page } from './Page';
 /** A page that keeps a draft, so closing it loses nothing. It shows `waitingFor`'s state until that read is in. */
 export function FormPage({ draft, waitingFor, actions, children, ...page }) {
   const navigation = useNavigation();
+  const waits = waitingFor && !draft.changed;
   function discard() {
     navigation.goBack();
     draft.discard();
@@ -15,10 +16,10 @@ export function FormPage({ draft, waitingFor, actions, children, ...page }) {
     <Page
       {...page}
       closes
-      actions={!waitingFor && actions}
+      actions={!waits && actions}
       corner={draft.isSaved && <Tag tone="green" text="Draft saved" />}
     >
-      {waitingFor ? <NotLoaded read={waitingFor} /> : children}
+      {waits ? <NotLoaded read={waitingFor} /> : children}
       {draft.changed && (
         <AskFirst
           title="Discard draft"

@@ -10,14 +10,17 @@ import { Sheet } from '../sheets/Sheet';
 
 export function ExtendSheet({ period, onClose }) {
   const { today, date } = useSchoolClock();
-  const [end, setEnd] = useState(addDays(period.end > today ? period.end : today, 7));
+  const from = period.end > today ? period.end : today;
+  const [end, setEnd] = useState(addDays(from, 7));
   const extend = useAction({
     path: ROUTES.periods.one(period.id, 'extend'),
     done: `${period.name} now ends ${date(end)}.`,
     onDone: onClose,
     inline: true,
   });
-  const problem = extensionProblems(period, end, today)?.end;
+  // An end date can never be moved back, so a slip in the year would stand for good.
+  const slip = end > addDays(from, 366) ? 'That is more than a year away. Check the year.' : null;
+  const problem = extensionProblems(period, end, today)?.end ?? slip;
   return (
     <Sheet
       title={`Extend ${period.name}`}

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { singleTap } from '@/utils/singleTap';
 import { IconButton } from '../Button';
 import { Line, Stack } from '../Flow';
 import { Text } from '../Text';
@@ -20,7 +21,7 @@ export function Sheet({ title, subtitle, onClose, footer, list, children }) {
         behavior="padding"
         style={[styles.scrim, twoColumns && styles.centered]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Pressable aria-hidden tabIndex={-1} onPress={singleTap(onClose)} style={styles.outside} />
         <View
           style={[
             styles.sheet,

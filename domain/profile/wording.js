@@ -4,6 +4,7 @@ import {
   directionOf,
   FEW_CHILDREN_BELOW,
   NEEDS_IMPROVEMENT_BELOW,
+  showChangeBetween,
   showPointsBetween,
   showRate,
 } from '../figures.js';
@@ -13,7 +14,10 @@ import { scoresNeeded } from './comparison.js';
 function trendSentence({ growthState, growth, compared }) {
   if (growthState === 'baseline') return `Baseline recorded in ${compared.to.name}.`;
   if (growthState === 'unmatched') return 'Growth can’t be measured for these periods.';
-  const verb = { rose: 'rose', held: 'held steady', fell: 'fell' }[directionOf(growth.points)];
+  const direction = directionOf(growth.points);
+  const moved =
+    showChangeBetween(growth.fromMean, growth.toMean) === '0' ? 'barely moved' : direction;
+  const verb = direction === 'held' ? 'held steady' : moved;
   const span = compared.chosen
     ? `from ${growth.from.name} to ${growth.to.name}`
     : `since ${growth.from.name}`;
@@ -89,6 +93,8 @@ export const growthPoints = ({ line, growth, children, today }) =>
     gap:
       start > today
         ? `Opens ${moment(start).format('MMM D')}`
-        : `${scored} of ${children.length} in`,
+        : scored
+          ? `${scored} of ${children.length} in`
+          : 'No scores',
     note: mean !== null && meanCount < growth?.matched && `${meanCount} of the ${growth.matched}`,
   }));

@@ -23,6 +23,11 @@ test('growth is that of the matched mean, not a mean of children’s percentages
   assert.equal(summary, 'Brain scores rose since Fall. 1 child is below 50.');
 });
 
+test('a change too small to show is not called a rise', () => {
+  const { summary } = profileOf([child('Ann', { Fall: 60, Winter: 60.04 })]);
+  assert.match(summary, /^Brain scores barely moved since Fall\./);
+});
+
 test('a baseline mean of 0 gives points only', () => {
   const { growth } = profileOf([child('Ann', { Fall: 0, Winter: 15 })]);
   assertLike(growth, { points: 15, rate: null });

@@ -38,12 +38,13 @@ export async function tap(...names) {
 }
 
 /** A question's card shares its label with the control inside it. */
-const innermost = async (label) => (await screen.findAllByLabelText(label)).at(-1);
+const innermost = (label) => screen.getAllByLabelText(label).at(-1);
 
-export const type = async (label, text) => fireEvent.changeText(await innermost(label), text);
+export const type = (label, text) =>
+  waitFor(() => void fireEvent.changeText(innermost(label), text));
 
-export const choose = async (group, option) =>
-  fireEvent.press(within(await innermost(group)).getByText(option));
+export const choose = (group, option) =>
+  waitFor(() => void fireEvent.press(within(innermost(group)).getByText(option)));
 
 export async function signIn(server, email) {
   await type('School email', email);
