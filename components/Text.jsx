@@ -25,6 +25,8 @@ const set = (size, fontFamily, color = palette.ink) => ({
   fontFamily,
   color,
   flexShrink: 1,
+  // Lets a browser break a word that is longer than its line.
+  minWidth: 0,
 });
 
 const styles = StyleSheet.create({

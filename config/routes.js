@@ -24,6 +24,7 @@ export const ROUTES = {
   directory: '/directory',
   colleagues: withQuery('/colleagues', { limit: LIMITS.pageSize }),
   questions: withQuery('/questions', { limit: LIMITS.pageSize }),
+  pendingRequests: '/requests?state=pending',
   notifications: '/notifications',
   markRead: '/notifications/read',
   attachments: collection('/attachments'),

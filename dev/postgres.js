@@ -10,7 +10,7 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 const OBJECT_IN_USE = '55006';
 
 /** A failure the developer can fix, shown without a stack trace. */
-export class SetupProblem extends Error {}
+class SetupProblem extends Error {}
 
 export function exitOnSetupProblem(error) {
   if (!(error instanceof SetupProblem)) throw error;

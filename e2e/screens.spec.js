@@ -127,6 +127,43 @@ for (const width of [320, 1280]) {
   });
 }
 
+test('long names, unbroken words and a year of many periods fit a small phone', async ({
+  page,
+  phone,
+  school,
+}) => {
+  const room = 'Supercalifragilisticexpialidocious Dual-Language Kindergarten';
+  const checks = ['10', '11', '12', '13', '14', '15'].map((day) => [
+    `October progress check ${day}`,
+    `2026-10-${day}`,
+  ]);
+  await school.import('classrooms', 'classroom,grade,program_model', `${room},K,Startup`);
+  await school.import(
+    'students',
+    'student_id,name,classroom',
+    `9,Ada ${'Wolfeschlegel'.repeat(3)},${room}`,
+  );
+  await school.import(
+    'periods',
+    'period,start,end',
+    ...checks.map(([name, day]) => `${name},${day},${day}`),
+  );
+  await school.import(
+    'results',
+    'student_id,period,date,brain_score',
+    ...checks.map((check, index) => `9,${check},${30 + 2 * index}`),
+  );
+  await school.principal.post('/notes', { title: 'W'.repeat(100) });
+  const rooms = await school.idsBy('name', '/classrooms');
+  const children = await school.idsBy('studentNumber', '/students');
+
+  await page.setViewportSize({ width: 320, height: 800 });
+  for (const path of ['/', '/notes', `/classrooms/${rooms[room]}`, `/students/${children[9]}`]) {
+    await phone.open(path, school.principal);
+    await inspect(page, path);
+  }
+});
+
 test('a new school shows an empty state on every screen', async ({ page, phone, sample }) => {
   const principal = await sample('principal', 'lakeside');
   for (const [path, title, segment] of [

@@ -13,7 +13,7 @@ const countOf = ({ data, readMore }) => data?.length && `${data.length}${readMor
 export function useBehaviorLists() {
   const [segment, setSegment] = useState('Requests');
   const reads = {
-    Requests: usePagedRead(ROUTES.requests.list({ state: 'pending' })),
+    Requests: usePagedRead(ROUTES.pendingRequests),
     Enrolled: usePagedRead(ROUTES.consultations.list()),
     Incidents: useListWithUnsent('incident', ROUTES.incidents.list(), undefined, {
       enabled: segment === 'Incidents',

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { RoomOverview } from '@/components/classroom/RoomOverview';
 import { RoomNotes, RoomObservations, RoomWalkthroughs } from '@/components/classroom/RoomRecords';
 import { ShareBrief } from '@/components/classroom/ShareBrief';
+import { UnsentBanner } from '@/components/outbox/UnsentBanner';
 import { Page } from '@/components/pages/Page';
 import { Loaded } from '@/components/states/Loaded';
 import { ProgramBadge } from '@/components/Tag';
@@ -66,6 +67,7 @@ export function ClassroomScreen({ route, navigation }) {
       actions={isPrincipal && room && actions}
       jumps={jumps}
     >
+      <UnsentBanner />
       {Records ? (
         <Records classroomId={classroomId} />
       ) : (

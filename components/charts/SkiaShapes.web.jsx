@@ -8,7 +8,7 @@ async function loadCanvas() {
   await loadSkiaEngine();
   return import('./SkiaCanvas');
 }
-const SkiaCanvas = lazy(loadCanvas);
+const SkiaCanvas = lazy(() => loadCanvas().catch(() => ({ default: PlainShapes })));
 
 let webGl;
 const hasWebGl = () => (webGl ??= Boolean(document.createElement('canvas').getContext('webgl2')));

@@ -11,6 +11,11 @@ import { Text } from '../Text';
 
 const SHADES = { plum: color.deepPlum, purple: color.link };
 
+function titleKind({ length }) {
+  if (length > 45) return 'strong';
+  return length > 22 ? 'cardTitle' : 'heading';
+}
+
 /** The part of a header that stays in place. */
 export function TitleBar({ tint, closes, leading, title, badge, subtitle, children }) {
   const navigation = useNavigation();
@@ -35,7 +40,8 @@ export function TitleBar({ tint, closes, leading, title, badge, subtitle, childr
       <Stack gap="none" fills>
         <Line>
           <Text
-            kind={title.length > 22 ? 'cardTitle' : 'heading'}
+            kind={titleKind(title)}
+            numberOfLines={3}
             color={color.white}
             heading={1}
             maxFontSizeMultiplier={1.3}
@@ -45,7 +51,7 @@ export function TitleBar({ tint, closes, leading, title, badge, subtitle, childr
           {badge}
         </Line>
         {subtitle ? (
-          <Text kind="small" color={color.white} maxFontSizeMultiplier={1.3}>
+          <Text kind="small" numberOfLines={2} color={color.white} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         ) : null}

@@ -8,12 +8,13 @@ import { Blank } from './Blank';
 import { Skeleton } from './Skeleton';
 
 function SavedCopyNotice({ read, online }) {
-  const age = showAgo(read.readAt, useMinute());
+  const now = useMinute();
+  const age = read.readAt ? `updated ${showAgo(read.readAt, now)}` : 'showing only unsent work';
   return (
     <Notice
       tone="amber"
       icon="cloud-offline"
-      text={`${online ? 'Couldn’t refresh' : 'Offline'} · updated ${age}`}
+      text={`${online ? 'Couldn’t refresh' : 'Offline'} · ${age}`}
     >
       <TextButton snug title="Retry" onPress={read.refresh} />
     </Notice>
@@ -23,7 +24,7 @@ function SavedCopyNotice({ read, online }) {
 /** Says how old a read is, whenever it may be out of date. */
 export function Freshness({ read }) {
   const online = useOnline();
-  return read.readAt > 0 && read.data && (read.error || !online) ? (
+  return read.data && (read.error || (!online && read.readAt > 0)) ? (
     <SavedCopyNotice read={read} online={online} />
   ) : null;
 }

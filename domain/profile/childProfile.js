@@ -23,7 +23,7 @@ export function ageWhenAssessed(child) {
 }
 
 /** Three activities from the lowest EF domains. They rotate each Monday. */
-export function weeklyActivities(find, efScores, today) {
+function weeklyActivities(find, efScores, today) {
   const week = daysBetween(A_MONDAY, mondayOf(today)) / 7;
   const chosen = [];
   // A domain that has run out of activities passes its turn to the next.
