@@ -195,3 +195,12 @@ test('the brief downloads, with names only on request, and needs a connection', 
   await phone.tap('Share a one-page brief');
   await expect(phone.text('This needs a connection.')).toBeVisible();
 });
+
+test('a dashboard figure opens the rooms behind it', async ({ page, phone, school }) => {
+  await phone.open('/', school.principal);
+  await phone.tap(/^Fidelity/);
+  const sheet = phone.sheet('Fidelity (FOI)');
+  await expect(sheet).toContainText(/CedarLow Fidelity.*MapleModerate.*WillowHigh.*AspenNo walk/);
+  await phone.tap(/^Cedar/, sheet);
+  await expect(page).toHaveURL(new RegExp(school.rooms.Cedar));
+});

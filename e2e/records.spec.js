@@ -192,3 +192,15 @@ test.describe(() => {
     await expect(phone.card('Fall')).toContainText(/Sep 8(, 2026)? to Oct 2/);
   });
 });
+
+test('a photo can be enlarged past the screen', async ({ page, phone, sample }) => {
+  await phone.open('/notes', await sample());
+  await phone.tap(/^Rosa’s clean-up cards/);
+  await phone.tap('Photo 1 of 1');
+  const photo = phone.sheet('Photo 1 of 1').locator('img');
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeLessThan(390);
+  await phone.tap('Zoom in');
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(3 * page.viewportSize().width);
+});

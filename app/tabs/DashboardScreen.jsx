@@ -60,7 +60,7 @@ export function DashboardScreen() {
       <Chips label="Program model" options={PROGRAM_CHIPS} value={program} onChange={setProgram} />
       {chosen.length > 0 && (
         <>
-          <SummaryCards summary={summary} period={read.data.period} />
+          <SummaryCards rooms={chosen} summary={summary} period={read.data.period} />
           <ProgramOverview programs={programs} period={read.data.period} />
           <RoomListControls {...dashboard} />
         </>

@@ -27,7 +27,7 @@ export function SchoolChoices() {
           title={schoolName}
           subtitle={dotted(name !== schoolName && name, year)}
           {...(id === environmentId
-            ? { trailing: <Tag tone="green" text="Open" /> }
+            ? { trailing: <Tag tone="green" text="Current" /> }
             : { onPress: () => choose(id) })}
         />
       ))}

@@ -60,10 +60,16 @@ export function BehaviorInsightsCard({ profile: { incidents, absences } }) {
   const [sheet, open] = useSheet();
   const { type, antecedent, hour } = incidents;
   const patterns = [
-    type && { ...type, icon: 'flash-outline', about: 'Commonest type' },
-    antecedent && { ...antecedent, icon: 'return-down-forward', about: 'Commonest antecedent' },
-    hour && { ...hour, value: showHour(hour.value), icon: 'time-outline', about: 'Commonest time' },
-  ].filter(Boolean);
+    type && { ...type, icon: 'flash-outline', about: 'Most common type' },
+    antecedent && { ...antecedent, icon: 'return-down-forward', about: 'Most common antecedent' },
+    hour && {
+      ...hour,
+      value: showHour(hour.value),
+      icon: 'time-outline',
+      about: 'Most common time',
+    },
+    // Something that happened once is no pattern.
+  ].filter((pattern) => pattern?.count > 1);
   return (
     <Card title="Behavior insights" aside={LATELY}>
       <Stack>
@@ -77,7 +83,7 @@ export function BehaviorInsightsCard({ profile: { incidents, absences } }) {
           />
         ))}
         {patterns.length === 0 && (
-          <Text kind="quiet">Patterns appear here once incidents are recorded.</Text>
+          <Text kind="quiet">Patterns appear here once something repeats.</Text>
         )}
         {absences.count > 0 && (
           <Row

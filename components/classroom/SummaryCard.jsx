@@ -8,7 +8,7 @@ import { Tile, Tiles } from '../Tile';
 function growthTile({ growth, growthState }) {
   if (!growth)
     return growthState === 'baseline'
-      ? { figure: 'Baseline', caption: 'no growth yet' }
+      ? { figure: 'Baseline', caption: 'recorded' }
       : { figure: 'No', caption: 'growth figure', tone: 'plain' };
   return {
     figure: growthHeadline(growth).figure,

@@ -73,6 +73,9 @@ export function SupportCard({
           <SupportList rows={needsImprovement} />
           <SupportList title={`Fell ${SHARP_FALL_POINTS} or more points`} rows={fellSharply} />
           <SupportList title="No score yet" rows={noScore} />
+          <Text kind="small">
+            Each child’s latest score, and its change since their score before.
+          </Text>
         </>
       )}
     </Card>

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { showFoi, TOP_RATING } from '@transom/domain/fidelity';
+import { FOI_LEVELS, foiLabel, showFoi, TOP_RATING } from '@transom/domain/fidelity';
 import { isGiven, showAge } from '@transom/domain/figures';
 import { counted, listed } from '@transom/domain/text';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { color, gradient, radius, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { useSheet } from '@/hooks/useSheet';
 import { Grid, Line } from '../Flow';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
+import { RoomsSheet } from './RoomsSheet';
 
 function SummaryCard({ shade, title, figure, caption, onPress, children }) {
   return (
@@ -67,7 +69,29 @@ function ageCaption({ neuroAge, actualAge }) {
   return isGiven(actualAge) ? `Actual age ${showAge(actualAge)}` : 'Average of those assessed';
 }
 
-export function SummaryCards({ summary, period }) {
+const meanAge = ({ neuroAge: { sum, count } }) => (count ? sum / count : null);
+
+const BY_ROOM = {
+  'Fidelity (FOI)': {
+    rank: ({ foiLevel }) => foiLevel && FOI_LEVELS.indexOf(foiLevel),
+    describe: ({ foiLevel }) => foiLabel(foiLevel),
+  },
+  'Neurocognitive age': {
+    rank: meanAge,
+    describe: (room) => (room.neuroAge.count ? showAge(meanAge(room)) : 'Nobody measured yet'),
+  },
+  'Classroom journey': {
+    rank: ({ journeyStage }) => journeyStage,
+    describe: ({ journeyStage }) => `Stage ${journeyStage}`,
+  },
+};
+
+export function SummaryCards({ summary, period, rooms }) {
+  const [sheet, open] = useSheet();
+  const byRoom = (title) => ({
+    title,
+    onPress: () => open(<RoomsSheet title={title} rooms={rooms} {...BY_ROOM[title]} />),
+  });
   const navigation = useNavigation();
   const { twoColumns } = useLayout();
   const { foi, neuroAge, stages, assessed, enrolled } = summary;
@@ -76,17 +100,21 @@ export function SummaryCards({ summary, period }) {
       <Grid columns={twoColumns ? 4 : 2} gap={twoColumns ? 'md' : 'sm'}>
         <SummaryCard
           shade="purple"
-          title="Fidelity (FOI)"
+          {...byRoom('Fidelity (FOI)')}
           figure={foi.level ?? 'Not rated'}
           caption={fidelityCaption(summary)}
         />
         <SummaryCard
           shade="plum"
-          title="Neurocognitive age"
+          {...byRoom('Neurocognitive age')}
           figure={isGiven(neuroAge) ? showAge(neuroAge) : 'None yet'}
           caption={ageCaption(summary)}
         />
-        <SummaryCard shade="rust" title="Classroom journey" caption={commonestStages(stages)}>
+        <SummaryCard
+          shade="rust"
+          {...byRoom('Classroom journey')}
+          caption={commonestStages(stages)}
+        >
           <StageBar stages={stages} />
         </SummaryCard>
         <SummaryCard
@@ -97,6 +125,7 @@ export function SummaryCards({ summary, period }) {
           onPress={() => navigation.navigate('Periods')}
         />
       </Grid>
+      {sheet}
     </View>
   );
 }

@@ -1,8 +1,10 @@
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Image, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { color, radius } from '@/constants/theme';
 import { usePhoto } from '@/hooks/usePhotos';
 import { useSheet } from '@/hooks/useSheet';
 import { AskFirst } from '../AskFirst';
+import { Button } from '../Button';
 import { Line } from '../Flow';
 import { Icon } from '../Icon';
 import { Sheet } from '../sheets/Sheet';
@@ -32,13 +34,33 @@ function Picture({ id, size, label, style }) {
 
 function PhotoSheet({ id, title, onRemove, onClose }) {
   const { height } = useWindowDimensions();
+  const [zoomed, setZoomed] = useState(false);
   function remove() {
     onClose();
     onRemove(id);
   }
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Picture id={id} size="full" label={title} style={{ height: height * 0.66 }} />
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          grows
+          kind="outline"
+          icon="search"
+          title={zoomed ? 'Fit to screen' : 'Zoom in'}
+          onPress={() => setZoomed(!zoomed)}
+        />
+      }
+    >
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={!zoomed && styles.fitted}>
+        <Picture
+          id={id}
+          size="full"
+          label={title}
+          style={zoomed ? styles.zoomed : [styles.fitted, { height: height * 0.6 }]}
+        />
+      </ScrollView>
       {onRemove && (
         <AskFirst
           title="Remove photo"
@@ -83,5 +105,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   image: { width: '100%', height: '100%' },
+  fitted: { width: '100%' },
+  zoomed: { width: 1400, height: 1050 },
   thumbnail: { width: 100, height: 100 },
 });

@@ -1,6 +1,6 @@
 import { filterBySearch } from '@transom/domain/text';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { SearchField } from '../forms/SearchField';
 import { ChoiceRow } from '../Row';
@@ -22,6 +22,8 @@ export function ChoiceSheet({ options, value, onChoose, searchLabel, empty, ...s
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={15}
+        // Opened from inside another list, a browser would give this one no scroller or padding.
+        renderScrollComponent={(props) => <ScrollView {...props} />}
         style={searchLabel && styles.steady}
         contentContainerStyle={styles.options}
         ListEmptyComponent={
