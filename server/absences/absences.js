@@ -8,6 +8,7 @@ import { conflict } from '../http/refusals.js';
 import { id } from '../http/schemas.js';
 import { PRINCIPALS } from '../notifications/notify.js';
 import { createOnce } from '../records/writes.js';
+import { requireEnrolledBy } from '../students/firstDay.js';
 import { inRoom, joinStay } from '../students/stays.js';
 
 export const ABSENCES = {
@@ -27,6 +28,7 @@ export const recordAbsence = (db, viewer, absence) =>
   createOnce(db, viewer, ABSENCES, absence, async (tx, insert) => {
     const { studentId, date, note } = absence;
     const child = await lockChild(tx, viewer, studentId);
+    await requireEnrolledBy(tx, studentId, date, 'date');
     const day = moment(date).format('MMM D');
     if (
       await tx.row(sql`SELECT id FROM absences WHERE student_id = ${studentId} AND date = ${date}`)

@@ -1,8 +1,9 @@
-import { wallClock } from '@transom/domain/calendar';
+import { dayOf, wallClock } from '@transom/domain/calendar';
 import moment from 'moment';
 import { sql } from '../db/sql.js';
 import { PRINCIPALS } from '../notifications/notify.js';
 import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
+import { requireEnrolledBy } from '../students/firstDay.js';
 import { lockChild, notifyAbout } from './cases.js';
 import { VISITS } from './collections.js';
 
@@ -12,9 +13,13 @@ const NEWS = {
   cancelled: (child, when) => `cancelled a visit with ${child} for ${when}`,
 };
 
+const checkDay = (tx, viewer, { studentId, scheduledAt }) =>
+  requireEnrolledBy(tx, studentId, dayOf(scheduledAt, viewer.timeZone), 'scheduledAt');
+
 export const scheduleVisit = (db, viewer, visit) =>
   createOnce(db, viewer, VISITS, visit, async (tx, insert) => {
     const child = await lockChild(tx, viewer, visit.studentId);
+    await checkDay(tx, viewer, visit);
     await insert({ student_id: child.id, scheduled_at: visit.scheduledAt, status: visit.status });
     await tx.rows(sql`
       UPDATE consultations SET coach_id = ${viewer.uid}
@@ -32,8 +37,8 @@ export const updateVisit = (db, viewer, id, edit) =>
     requireUnchanged(stored, edit, {
       studentId: 'A visit’s child can’t be changed. Cancel it and schedule a new one.',
     });
-    return applyEdit(tx, viewer, VISITS, stored, edit, ({ scheduledAt, status }) => ({
-      scheduled_at: scheduledAt,
-      status,
-    }));
+    return applyEdit(tx, viewer, VISITS, stored, edit, async (visit) => {
+      if (visit.scheduledAt !== stored.scheduledAt) await checkDay(tx, viewer, visit);
+      return { scheduled_at: visit.scheduledAt, status: visit.status };
+    });
   });

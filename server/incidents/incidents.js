@@ -1,4 +1,5 @@
 import { recentSince } from '@transom/domain/behavior';
+import { dayOf } from '@transom/domain/calendar';
 import { incidentProblems } from '@transom/domain/forms';
 import { requireAuthor } from '../access/records.js';
 import { ORDER } from '../db/paging.js';
@@ -8,6 +9,7 @@ import { conflict, refuseProblems } from '../http/refusals.js';
 import { id as idSchema } from '../http/schemas.js';
 import { nameOf } from '../records/reads.js';
 import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
+import { requireEnrolledBy } from '../students/firstDay.js';
 import { inRoom, joinStay } from '../students/stays.js';
 
 export const INCIDENTS = {
@@ -37,10 +39,15 @@ function columnsOf(incident) {
   return { at, type, antecedent, behavior, consequence };
 }
 
+const checkDay = (tx, viewer, { studentId, at = Date.now() }) =>
+  requireEnrolledBy(tx, studentId, dayOf(at, viewer.timeZone), 'at');
+
 export const recordIncident = (db, viewer, incident) =>
-  createOnce(db, viewer, INCIDENTS, incident, (tx, insert) =>
-    insert({ student_id: incident.studentId, ...columnsOf(incident) }),
-  );
+  createOnce(db, viewer, INCIDENTS, incident, async (tx, insert) => {
+    const columns = columnsOf(incident);
+    await checkDay(tx, viewer, incident);
+    await insert({ student_id: incident.studentId, ...columns });
+  });
 
 const changeOwn = (db, viewer, id, edit, columnsFor) =>
   withLockedRecord(db, viewer, INCIDENTS, id, (tx, stored) => {
@@ -48,7 +55,11 @@ const changeOwn = (db, viewer, id, edit, columnsFor) =>
     requireUnchanged(stored, edit, {
       studentId: 'An incident’s child can’t be changed. Withdraw it and record a new one.',
     });
-    return applyEdit(tx, viewer, INCIDENTS, stored, edit, columnsFor);
+    return applyEdit(tx, viewer, INCIDENTS, stored, edit, async (incident) => {
+      const columns = columnsFor(incident);
+      if (incident.at !== stored.at) await checkDay(tx, viewer, incident);
+      return columns;
+    });
   });
 
 export const correctIncident = (db, viewer, id, edit) =>
