@@ -10,6 +10,7 @@ import { recordChange } from '../records/changes.js';
 import { readRecord } from '../records/reads.js';
 import { applyEdit, createOnce, withLockedRecord } from '../records/writes.js';
 import { NOTES } from './collection.js';
+import { requireLinksAgree } from './links.js';
 
 const BLANK_NOTE = {
   title: '',
@@ -65,6 +66,7 @@ async function updateReaders(tx, viewer, note, before) {
 export const addNote = (db, viewer, given) =>
   createOnce(db, viewer, NOTES, given, async (tx, insert, id) => {
     const note = { ...BLANK_NOTE, ...given, id };
+    await requireLinksAgree(tx, note, BLANK_NOTE);
     await insert(columnsOf(note));
     await setPhotos(tx, viewer, 'note_id', id, note.attachmentIds);
     await updateReaders(tx, viewer, note, BLANK_NOTE);
@@ -75,6 +77,7 @@ const changeNote = (db, viewer, id, editOf) =>
   withLockedRecord(db, viewer, NOTES, id, (tx, stored) => {
     requireAuthor(viewer, stored.authorUid, 'note');
     return applyEdit(tx, viewer, NOTES, stored, editOf(stored), async (note) => {
+      await requireLinksAgree(tx, note, stored);
       const columns = columnsOf(note);
       await setPhotos(tx, viewer, 'note_id', id, note.attachmentIds);
       await updateReaders(tx, viewer, note, stored);

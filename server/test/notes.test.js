@@ -119,3 +119,53 @@ test('the list narrows by scope, link and words', async () => {
     assert.deepEqual([query, pluck(notes, 'title').join('')], [query, titles]);
   }
 });
+
+test('a note can’t pair a room with a child who was never in it', async () => {
+  const school = await addSchool(server);
+  const { principal, rooms, children } = school;
+  const inMaple = { classroomId: rooms.Maple, studentId: children['0106'] };
+  const inCedar = { classroomId: rooms.Cedar, studentId: children['0201'] };
+  const { path } = await add(school, 'notes', inMaple);
+  for (const [wrong, message] of [
+    [{ classroomId: rooms.Cedar }, /^Mateo Ruiz has never been in Cedar/],
+    [{ studentId: children['0201'] }, /^Ava Delgado has never been in Maple/],
+  ]) {
+    const refusal = { status: 422, body: { fields: { studentId: message } } };
+    assertLike(await tryToAdd(school, 'notes', { ...inMaple, ...wrong }), refusal);
+    assertLike(await principal.send('PATCH', path, wrong), refusal);
+  }
+  assertLike(await itemsOf(principal, '/notes'), [{ ...inMaple, version: 1 }]);
+  assertLike(await principal.patch(path, inCedar), inCedar);
+});
+
+test('a note that arrives after its child moved or left keeps the room it was written in', async () => {
+  const school = await addSchool(server);
+  const changes = ['0101,,Cedar,2026-12-01,', '0102,,,,2026-12-01'];
+  await school.import('students', 'student_id,name,classroom,since,left_on', ...changes);
+  for (const number of ['0101', '0102']) {
+    const links = { classroomId: school.rooms.Maple, studentId: school.children[number] };
+    assertLike(await add(school, 'notes', links), links);
+  }
+});
+
+test('a note stays editable after the office corrects its child’s room', async () => {
+  const school = await addSchool(server);
+  const links = { classroomId: school.rooms.Maple, studentId: school.children['0106'] };
+  const { id, path } = await add(school, 'notes', links);
+  await school.import('students', 'student_id,name,classroom,since', '0106,,Cedar,2026-07-01');
+  await assertRefused(tryToAdd(school, 'notes', links), 422, /never been in Maple/);
+
+  assertLike(await add(school, 'notes', { id, ...links }), links);
+  const edit = { ...links, body: 'Sleeping better' };
+  assertLike(await school.principal.patch(path, edit), edit);
+});
+
+test('an observation’s note can’t name another room', async () => {
+  const school = await addSchool(server);
+  const { Maple, Cedar } = school.rooms;
+  const { id: observationId } = await add(school, 'observations');
+  const { path } = await add(school, 'notes', { observationId, classroomId: Maple });
+  const refusal = { status: 422, body: { fields: { classroomId: /observation of Maple/ } } };
+  assertLike(await tryToAdd(school, 'notes', { observationId, classroomId: Cedar }), refusal);
+  assertLike(await school.principal.send('PATCH', path, { classroomId: Cedar }), refusal);
+});
