@@ -1,5 +1,5 @@
 import { JOURNEY_STAGES } from '@transom/domain/classrooms';
-import { describeSightings, showFocusFigure } from '@transom/domain/focus';
+import { describeBeforeAndAfter, describeSightings } from '@transom/domain/focus';
 import { compareText } from '@transom/domain/text';
 import { StyleSheet, View } from 'react-native';
 import { color, radius, space } from '@/constants/theme';
@@ -12,14 +12,14 @@ import { Timeline } from '../Timeline';
 export function Journey({ details: { classroom, stages, focuses } }) {
   const { date } = useSchoolClock();
   const events = [
-    ...focuses.map(({ id, strategy, baseline, startedOn, endedOn, sightings }) => ({
+    ...focuses.map(({ id, strategy, baseline, after, startedOn, endedOn, sightings }) => ({
       key: id,
       day: startedOn,
       icon: 'locate',
       tone: 'amber',
       title: `Focus: ${strategy.title}`,
       when: endedOn ? `${date(startedOn)} to ${date(endedOn)}` : `Since ${date(startedOn)}`,
-      text: `${baseline ? `${strategy.topic} started at ${showFocusFigure(strategy, baseline)}. ` : ''}${describeSightings(sightings)}`,
+      text: `${baseline ? `${describeBeforeAndAfter({ strategy, baseline, after }, date)} ` : ''}${describeSightings(sightings)}`,
     })),
     ...stages.map(({ stage, since }, index) => ({
       key: since,

@@ -1,4 +1,4 @@
-import { describeSightings, figureAfter, figureFor } from '../focus.js';
+import { describeBeforeAndAfter, describeSightings, figureAfter, figureFor } from '../focus.js';
 import { testCases } from './support/checks.js';
 import { child, profileOf } from './support/rooms.js';
 
@@ -22,3 +22,23 @@ testCases('sightings are counted in words', describeSightings, [
   [[], 'Not checked on a walkthrough yet.'],
   [['notYet', 'seen', 'seen'], 'Checked on 3 walkthroughs: seen on 2 and not yet on 1.'],
 ]);
+
+testCases(
+  'a focus’s figures say when each was taken',
+  (focus) => describeBeforeAndAfter(focus, (day) => day.slice(5)),
+  [
+    [{ strategy, baseline, after: null }, 'Memory started at 40 (Winter).'],
+    [
+      { strategy, baseline, after: { value: 55.25, period: 'Spring' } },
+      'Memory was 40 (Winter) before and 55.3 (Spring) after.',
+    ],
+    [
+      {
+        strategy: { kind: 'practice', topic: 'Time' },
+        baseline: { value: 1, date: '2026-10-05' },
+        after: { value: 0, date: '2026-11-02' },
+      },
+      'Time was 1 of 3 (10-05) before and 0 of 3 (11-02) after.',
+    ],
+  ],
+);

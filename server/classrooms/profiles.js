@@ -6,10 +6,11 @@ import { found, invalid } from '../http/refusals.js';
 import { strategyFinder } from '../library/shelves.js';
 import { historyColumns, profileColumns, thisYearsRooms } from './queries.js';
 
-async function readRoom(db, viewer, id, columns = profileColumns(viewer)) {
-  const room = await db.row(sql`SELECT ${columns} FROM ${thisYearsRooms(viewer)} AND c.id = ${id}`);
-  return found(room, 'classroom');
-}
+const findRoom = (db, viewer, id, columns = profileColumns(viewer)) =>
+  db.row(sql`SELECT ${columns} FROM ${thisYearsRooms(viewer)} AND c.id = ${id}`);
+
+const readRoom = async (db, viewer, id, columns) =>
+  found(await findRoom(db, viewer, id, columns), 'classroom');
 
 const profileOf = (room, { today }, choice) =>
   buildClassroomProfile({
@@ -40,6 +41,12 @@ export async function readProfile(db, viewer, id, choice = {}) {
   return profileOf(room, viewer, choice);
 }
 
+/** The present focus as the profile shows it. An earlier year's room has no profile. */
+export async function readPresentFocus(db, viewer, id) {
+  const room = await findRoom(db, viewer, id);
+  return room && profileOf(room, viewer).focus;
+}
+
 export async function readDetailedProfile(db, viewer, id) {
   const room = await readRoom(
     db,
@@ -47,7 +54,7 @@ export async function readDetailedProfile(db, viewer, id) {
     id,
     sql`${profileColumns(viewer)}, ${historyColumns(viewer)}`,
   );
-  const { today, classroom, compared, children, groups, ef, foi } = profileOf(room, viewer);
+  const { today, classroom, compared, children, groups, ef, foi, focus } = profileOf(room, viewer);
   return {
     today,
     classroom,
@@ -57,7 +64,7 @@ export async function readDetailedProfile(db, viewer, id) {
     ef,
     foi,
     stages: room.stages,
-    focuses: room.focuses,
+    focuses: room.focuses.map((stored) => (stored.endedOn ? stored : focus)),
     foiHistory: room.walkthroughs.map(({ ratings, ...visit }) => ({
       ...visit,
       ...rateFidelity(ratings),

@@ -88,7 +88,8 @@ const latestBomReportsJson = (viewer) =>
 
 /** A room's focuses, each with the answers that walkthroughs gave about it. */
 export const selectFocuses = (viewer) => sql`
-  SELECT f.id, f.classroom_id AS "classroomId", f.strategy, f.baseline, f.review_on AS "reviewOn",
+  SELECT f.id, f.classroom_id AS "classroomId", f.strategy, f.baseline, f.outcome AS after,
+    f.review_on AS "reviewOn",
     ${schoolDate(viewer, 'f.started_at')} AS "startedOn", ${schoolDate(viewer, 'f.ended_at')} AS "endedOn",
     ARRAY(SELECT focus_seen FROM walkthroughs
       WHERE classroom_id = f.classroom_id AND focus_id = f.id AND focus_seen IS NOT NULL

@@ -1,5 +1,5 @@
 import { figureFor, reviewDateProblems } from '@transom/domain/focus';
-import { readProfile } from '../classrooms/profiles.js';
+import { readPresentFocus, readProfile } from '../classrooms/profiles.js';
 import { selectFocuses } from '../classrooms/queries.js';
 import { sql } from '../db/sql.js';
 import { conflict, refuseProblems } from '../http/refusals.js';
@@ -11,9 +11,10 @@ export const FOCUSES = { table: 'focuses', what: 'focus', select: selectFocuses 
 // now() is when the transaction began, which may be before the focus it waited for and replaces.
 const THIS_INSTANT = sql`clock_timestamp()`;
 
-async function endPresentFocus(tx, viewer, classroomId) {
+/** Keeps the figure `after`, which later results and walkthroughs would otherwise move. */
+async function endPresentFocus(tx, viewer, classroomId, after = null) {
   const ended = await tx.row(sql`
-    UPDATE focuses SET ended_at = ${THIS_INSTANT}
+    UPDATE focuses SET ended_at = ${THIS_INSTANT}, outcome = ${after && JSON.stringify(after)}
     WHERE classroom_id = ${classroomId} AND ended_at IS NULL RETURNING id`);
   if (ended) await recordChange(tx, viewer, `/focuses/${ended.id}`, { fields: ['endedOn'] });
 }
@@ -32,7 +33,7 @@ export const setFocus = (db, viewer, focus) =>
     // Without the children, so that erasing one leaves nothing here.
     const { studentIds, ...strategy } = chosen;
     const baseline = figureFor(strategy, profile);
-    await endPresentFocus(tx, viewer, classroomId);
+    await endPresentFocus(tx, viewer, classroomId, profile.focus?.after);
     await insert({
       classroom_id: classroomId,
       strategy: JSON.stringify(strategy),
@@ -44,5 +45,7 @@ export const setFocus = (db, viewer, focus) =>
 
 export const endFocus = (db, viewer, id) =>
   withLockedRecord(db, viewer, FOCUSES, id, async (tx, { classroomId, endedOn }) => {
-    if (!endedOn) await endPresentFocus(tx, viewer, classroomId);
+    if (endedOn) return;
+    const present = await readPresentFocus(tx, viewer, classroomId);
+    await endPresentFocus(tx, viewer, classroomId, present?.after);
   });

@@ -141,7 +141,7 @@ const NOT_FREE_TEXT = {
   changes: ['record_path', 'fields'],
   classrooms: ['year', 'name', 'grade'],
   enrollments: ['restated_on', 'replaced_rooms'],
-  focuses: ['baseline'],
+  focuses: ['baseline', 'outcome'],
   notifications: ['kind', 'target_path'],
   periods: ['year', 'name'],
   students: ['student_number', 'name', 'grade'],
