@@ -32,8 +32,10 @@ export async function startYear(db, { environmentId: id, year: name, startsOn: f
     const ended = await tx.rows(sql`
       UPDATE enrollments SET ends_on = ${startsOn}
       WHERE environment_id = ${id} AND during @> ${startsOn}::date RETURNING student_id`);
-    // Last year's grade would otherwise outrank the new room's.
-    await tx.rows(sql`UPDATE students SET grade = NULL WHERE environment_id = ${id}`);
+    // Last year's grade would otherwise outrank the new room's, and its withdrawal bar the new roster.
+    await tx.rows(
+      sql`UPDATE students SET grade = NULL, withdrawn_on = NULL WHERE environment_id = ${id}`,
+    );
     await tx.rows(sql`
       UPDATE environments SET year = ${year}, year_starts_on = ${startsOn} WHERE id = ${id}`);
     return { year, startsOn, lastYear: environment.year, endedEnrollments: ended.length, dryRun };

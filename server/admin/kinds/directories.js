@@ -10,7 +10,7 @@ const REFORMATTED_NUMBER = /^(\d([.,]\d+)?e\+\d+|\d+[.,]0+|\d{1,3}(,\d{3})+)$/i;
 const withoutZeros = (text) => fold(text).replace(/^'?0*(?=.)/, '');
 
 /** Finds records by name, and knows when a new name is only a known one that a spreadsheet spoiled. */
-function directory(records, nameOf, keyOf) {
+export function directory(records, nameOf, keyOf) {
   const byKey = new Map(records.map((record) => [keyOf(nameOf(record)), record]));
   const lookalikes = new Map(records.map(nameOf).map((name) => [withoutZeros(name), name]));
   const find = (name) => byKey.get(keyOf(name));
@@ -41,7 +41,7 @@ function directory(records, nameOf, keyOf) {
 
 export async function loadChildren(tx, environment) {
   const children = await tx.rows(sql`
-    SELECT id, environment_id, student_number, name, grade, birth_date FROM students
+    SELECT id, environment_id, student_number, name, grade, birth_date, withdrawn_on FROM students
     WHERE environment_id = ${environment.id} ORDER BY student_number`);
   const nameKey = (name) => nameWords(name).sort().join(' ');
   const byName = groupBy(children, (child) => nameKey(child.name));

@@ -43,6 +43,16 @@ function leaveBeforeTheYear(run, history, row) {
   history.leave(yearStartsOn);
 }
 
+/** A row that gives the arrival that a withdrawal called off is an old one. A return comes later. */
+function isCalledOff(history, { since, left_on: leftOn }) {
+  if (!history.withdrawnOn || leftOn !== undefined) return false;
+  return since ? since <= history.withdrawnOn : history.stays.length === 0;
+}
+
+/** For a child who never came, another leaving day with no return before it replaces the first. */
+const correctsWithdrawal = (history, { since, left_on: leftOn }) =>
+  Boolean(leftOn) && history.stays.length === 0 && !(since > history.withdrawnOn);
+
 function applyRow(run, history, row) {
   const { classroom, since, left_on: leftOn } = row.values;
   if (since && leftOn && leftOn < since) {
@@ -50,7 +60,8 @@ function applyRow(run, history, row) {
   }
   if (leftOn && leftOn <= run.environment.yearStartsOn)
     return leaveBeforeTheYear(run, history, row);
-  if (leftOn === null) history.undoLeaving();
+  if (isCalledOff(history, row.values)) return;
+  if (leftOn === null || correctsWithdrawal(history, row.values)) history.undoLeaving();
 
   if (!classroom) run.requireForNew(row, 'since', since ? ['classroom'] : []);
   else if (history.isEmpty) enterFirstRoom(run, history, row.values);
@@ -61,9 +72,15 @@ function applyRow(run, history, row) {
 }
 
 /** Says so where the roster will not be what the child's last row might lead the office to expect. */
-function noteSurprises(run, history, label, { classroom, since, left_on: leftOn }) {
+function noteSurprises(run, history, label, values) {
+  const { classroom, since, left_on: leftOn } = values;
   const { rosterDay, yearStartsOn } = run.environment;
   const { stays } = history;
+  if (isCalledOff(history, values)) {
+    const advice = 'write CLEAR in left_on, or a later day in since';
+    run.note(`Withdrawn before arriving, and not put back (${advice})`, label);
+    return;
+  }
   if (classroom && !since && !leftOn && history.roomOn(rosterDay) !== classroom.id) {
     const outcome = history.goneSince(rosterDay)
       ? 'Not put back on the roster after leaving'

@@ -9,7 +9,8 @@ export class RoomHistory {
   #replacedRooms;
 
   /** `stays` are the child's enrollments of this year, in date order. */
-  constructor(stays) {
+  constructor(stays, withdrawnOn) {
+    if (withdrawnOn) this.#steps.set(withdrawnOn, null);
     this.#replacedRooms = new Set(stays.at(-1)?.replacedRooms);
     for (const { classroomId, startsOn, endsOn, restatedOn } of stays) {
       for (const day of [startsOn, ...restatedOn]) this.enter(classroomId, day);
@@ -23,6 +24,11 @@ export class RoomHistory {
 
   get isEmpty() {
     return this.#steps.size === 0;
+  }
+
+  /** The day of leaving, if the child left before entering any room. No stay ends on it. */
+  get withdrawnOn() {
+    return this.goneSince(this.#days[0]);
   }
 
   #lastStepBy(day) {

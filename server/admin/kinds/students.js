@@ -86,13 +86,14 @@ function planChild(run, row, { children, staysOf, roomNames }) {
   const given = { name, grade, birthDate };
   const child = updated(stored ?? { ...blank, grade: null, birthDate: null }, given);
   const storedStays = staysOf(child);
-  const history = new RoomHistory(storedStays);
+  const history = new RoomHistory(storedStays, child.withdrawnOn);
   applyPlacements(run, history, childLabel(child), row.rows);
   checkBirthDate(run, row, child);
   checkIdentity(run, stored, child, children);
   checkStatus(run, row, child, history);
 
   const { stays } = history;
+  child.withdrawnOn = history.withdrawnOn;
   const before = stored && withRooms(stored, storedStays, roomNames);
   const changed = run.count(childLabel(child), before, withRooms(child, stays, roomNames));
   return changed || !isDeepStrictEqual(stays, storedStays) ? [{ child, stays }] : [];
@@ -108,7 +109,7 @@ function planAbsent(run, rows, { children, staysOf, roomNames }) {
   const inFile = new Set(rows.map((row) => row.values.student_id));
   return children.all.flatMap((child) => {
     if (inFile.has(child.studentNumber)) return [];
-    const history = new RoomHistory(staysOf(child));
+    const history = new RoomHistory(staysOf(child), child.withdrawnOn);
     const room = roomNames.get(history.roomOn(run.environment.rosterDay));
     if (!room) return [];
     const line = `${childLabel(child)} (${room})`;
@@ -122,7 +123,7 @@ function planAbsent(run, rows, { children, staysOf, roomNames }) {
     run.note('Withdrawn, because they are not in this file', line);
     run.report.changed += 1;
     history.withdraw(run.environment.rosterDay);
-    return [{ child, stays: history.stays }];
+    return [{ child: { ...child, withdrawnOn: history.withdrawnOn }, stays: history.stays }];
   });
 }
 

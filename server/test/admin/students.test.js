@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@transom/domain/calendar';
+import { startYear } from '../../admin/startYear.js';
 import { assertExpectedFigures } from './support/expectedFigures.js';
 import { counts, noted, openOffice, places, today } from './support/office.js';
 
-const { addSchool } = await openOffice();
+const { db, addSchool } = await openOffice();
 
 const HEADER = 'student_id,name,classroom,since,left_on';
 
@@ -173,6 +174,58 @@ test('a child who left before the year is on no roster until they come back', as
   await enroll(left, '0501,,Aspen,2026-11-02,');
   assert.deepEqual(counts(await enroll(left, '0501,,Aspen,2026-11-02,')), [0, 0, 1]);
   assert.deepEqual(await staysOf('0501'), ['Aspen 2026-11-02..']);
+});
+
+test('an old file does not enroll a child who was withdrawn before arriving', async () => {
+  const { enroll, staysOf } = await roster();
+  const nextWeek = addDays(today(), 7);
+  for (const [id, since, leftOn] of [
+    ['0501', '', '2026-07-01'],
+    ['0502', '2026-07-01', '2026-07-01'],
+    ['0503', '2025-09-01', '2026-07-01'],
+    ['0504', nextWeek, nextWeek],
+  ]) {
+    const oldRow = `${id},Pia Lund,Birch,${since},`;
+    await enroll(oldRow);
+    await enroll(`${id},,,,${leftOn}`);
+    const again = await enroll(oldRow);
+    assert.deepEqual(counts(again), [0, 0, 1]);
+    assert.deepEqual(noted(again, /Withdrawn before arriving/), [`${id} Pia Lund`]);
+    assert.deepEqual(counts(await enroll(`${id},,Aspen,,`)), [0, 0, 1]);
+    assert.deepEqual(await staysOf(id), []);
+  }
+});
+
+test('a first-day withdrawal can be cleared, given another day, or followed by a return', async () => {
+  const { enroll, staysOf } = await roster();
+  for (const [id, cells, stay] of [
+    ['0101', ',CLEAR', 'Maple ..'],
+    ['0102', '2026-07-01,CLEAR', 'Maple ..'],
+    ['0103', ',2026-11-20', 'Maple ..2026-11-20'],
+    ['0104', '2026-11-02,', 'Maple 2026-11-02..'],
+    ['0105', '2026-11-02,2026-11-20', 'Maple 2026-11-02..2026-11-20'],
+    ['0106', '2026-07-01,2026-11-20', 'Maple ..2026-11-20'],
+  ]) {
+    await enroll(`${id},,,,2026-07-01`);
+    await enroll(`${id},,Maple,${cells}`);
+    assert.deepEqual(await staysOf(id), [stay]);
+  }
+});
+
+test('--withdraw-absent before a year begins holds for that year, and not for the next', async () => {
+  const school = await roster();
+  async function enrollBothIn(year) {
+    await startYear(db, { environmentId: school.id, year });
+    await school.import('classrooms', ['classroom,grade,program_model', 'Oak,K,NM']);
+    await school.enroll('0101,,Oak,,', '0102,,Oak,,');
+  }
+  await enrollBothIn('2040-41');
+  await school.import('students', [HEADER, '0102,,Oak,,'], { withdrawAbsent: true });
+  await school.enroll('0101,,Oak,,');
+  assert.deepEqual(await school.staysOf('0101'), []);
+
+  await enrollBothIn('2041-42');
+  assert.deepEqual(await school.staysOf('0101'), ['Oak ..']);
 });
 
 test('two schools can use the same room names and student ids', async () => {
