@@ -10,6 +10,7 @@ import { importFile } from './importFile.js';
 import { setMinVersion } from './minVersion.js';
 import { AdminRefusal } from './refusal.js';
 import * as report from './report.js';
+import { removeRoomOrPeriod, renameRoomOrPeriod } from './roomsAndPeriods.js';
 import { startYear } from './startYear.js';
 
 async function perform(task, options, describe) {
@@ -68,6 +69,19 @@ schoolCommand('import <kind> <file>', 'import a CSV or .xlsx file: all of it, or
 schoolCommand('export <kind>', 'write CSV to standard output; with no rows it is the template')
   .addHelpText('after', KINDS_AND_COLUMNS)
   .action((kind, options) => perform(exportCsv, { kind, ...options }, String));
+
+for (const what of ['classroom', 'period']) {
+  schoolCommand(`rename-${what} <name> <new_name>`, `rename a ${what} and keep its records`).action(
+    (name, newName, options) =>
+      perform(renameRoomOrPeriod, { what, name, newName, ...options }, report.describeRenaming),
+  );
+  schoolCommand(
+    `remove-${what} <name>`,
+    `remove a ${what} that has nothing stored under it`,
+  ).action((name, options) =>
+    perform(removeRoomOrPeriod, { what, name, ...options }, report.describeRemoval),
+  );
+}
 
 schoolCommand('start-year <year>', 'end the current school year and begin the next')
   .option(...STARTS)

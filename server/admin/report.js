@@ -33,6 +33,14 @@ export const describeEnvironment = ({ id, schoolName, year, yearStartsOn }) =>
   `Added ${id}: ${schoolName}, in the year ${year}, which starts on ${yearStartsOn}.\n` +
   'Next, import its staff, classrooms, periods, students and results, in that order.';
 
+export const describeRenaming = ({ what, name, newName }) =>
+  `Renamed the ${what} ${quoted(name)} to ${quoted(newName)}.\n` +
+  `Change it in your files too: an import finds a ${what} by its name.`;
+
+export const describeRemoval = ({ what, name }) =>
+  `Removed the ${what} ${quoted(name)}.\n` +
+  `Take it out of your ${what}s file too, or the next import adds it again.`;
+
 export function describeNewYear({ year, startsOn, lastYear, endedEnrollments, dryRun }) {
   const ending = `the ${lastYear} rooms of ${countedChildren(endedEnrollments)}`;
   return dryRun

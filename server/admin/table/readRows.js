@@ -10,7 +10,7 @@ const CONTROL = /[^\P{Cc}\s]/u;
 const SPREADSHEET_ERROR = /^#(N\/A|DIV\/0!|[A-Z]+[!?]|##+)$/;
 
 /** A cell's value: undefined when blank, null when it says CLEAR. */
-function readCell(cell, spec, context) {
+export function readCell(cell, spec, context) {
   const text = bareText(cell.replace(INVISIBLE, '')).normalize();
   const { blank, clear } = spec.verbatim ? VERBATIM_MARKERS : MARKERS;
   if (blank.test(text)) {
