@@ -1,6 +1,6 @@
 import { recentSince } from '@transom/domain/behavior';
 import { schoolDate, startOfDay } from '../db/schoolTime.js';
-import { empty, jsonRow, jsonRows, raw, sql } from '../db/sql.js';
+import { jsonRow, jsonRows, raw, sql } from '../db/sql.js';
 import { schoolEntries } from '../library/shelves.js';
 import { periodsJson } from '../periods/queries.js';
 
@@ -23,14 +23,32 @@ export const roomColumns = (viewer) => sql`
 export const thisYearsRooms = (viewer) =>
   sql`classrooms c WHERE c.environment_id = ${viewer.environmentId} AND c.year = ${viewer.year}`;
 
-/** This year's rooms with today's children. `more` adds columns for `students s`. */
-export const readRoomsWithChildren = (db, viewer, more = empty) =>
+/** This year's rooms with the ids of today's children. */
+export const readRosterIds = (db, viewer) =>
   db.rows(sql`
-    SELECT c.id, c.name, ${jsonRows(sql`
-      SELECT s.id, s.name AS "displayName", s.student_number AS "studentNumber" ${more}
-      FROM enrollments e JOIN students s ON s.id = e.student_id
-      WHERE e.classroom_id = c.id AND e.during @> ${viewer.rosterDay}::date`)} AS children
+    SELECT c.id, c.name, to_json(ARRAY(
+      SELECT student_id FROM enrollments
+      WHERE classroom_id = c.id AND during @> ${viewer.rosterDay}::date)) AS student_ids
     FROM ${thisYearsRooms(viewer)} ORDER BY c.name`);
+
+/**
+ * This year's rooms with today's children. The names are read in one pass and joined here: in a
+ * database of many schools, PostgreSQL would look up each child in an index of them all.
+ */
+export async function readRoomsWithChildren(db, viewer) {
+  const [rooms, children] = await Promise.all([
+    readRosterIds(db, viewer),
+    db.rows(sql`
+      SELECT id, name AS display_name, student_number FROM students
+      WHERE environment_id = ${viewer.environmentId}`),
+  ]);
+  const byId = new Map(children.map((child) => [child.id, child]));
+  return rooms.map(({ studentIds, ...room }) => ({
+    ...room,
+    // A child may be imported or erased between the two reads.
+    children: studentIds.map((id) => byId.get(id)).filter(Boolean),
+  }));
+}
 
 export const HEADLINE_SCORES = raw(
   'period_id AS "periodId", date, validation, brain_score AS "brainScore", neuro_age AS "neuroAge"',

@@ -1,5 +1,10 @@
 import { sum } from '@transom/domain/figures';
-import { ASSESSMENT_STATUSES, extensionProblems, periodState } from '@transom/domain/periods';
+import {
+  ASSESSMENT_STATUSES,
+  extensionProblems,
+  periodState,
+  VALIDATIONS,
+} from '@transom/domain/periods';
 import { bestStatus, byChildName } from '@transom/domain/scores';
 import { compareText } from '@transom/domain/text';
 import { readRoomsWithChildren } from '../classrooms/queries.js';
@@ -34,14 +39,24 @@ export async function readPeriod(app, viewer, id) {
   return found(period, 'period');
 }
 
+/**
+ * Makes `statusOf(studentId)` for the period. Its results are read in one pass, because a lookup for
+ * each child costs more with every school in the database.
+ */
+export async function readStatuses(db, period) {
+  const rows = await db.rows(sql`
+    SELECT validation, json_agg(student_id) AS student_ids FROM assessments
+    WHERE period_id = ${period.id} GROUP BY validation`);
+  const having = new Map(rows.map((row) => [row.validation, new Set(row.studentIds)]));
+  return (id) => bestStatus(VALIDATIONS.filter((one) => having.get(one)?.has(id)));
+}
+
 /** Every room's children, each with where they stand in the period. */
 export async function readPeriodRooms(db, viewer, period) {
-  const rooms = await readRoomsWithChildren(
-    db,
-    viewer,
-    sql`,
-    ARRAY(SELECT validation FROM assessments WHERE student_id = s.id AND period_id = ${period.id}) AS validations`,
-  );
+  const [rooms, statusOf] = await Promise.all([
+    readRoomsWithChildren(db, viewer),
+    readStatuses(db, period),
+  ]);
   return rooms
     .sort((a, b) => compareText(a.name, b.name))
     .map(({ id, name, children }) => ({
@@ -50,7 +65,7 @@ export async function readPeriodRooms(db, viewer, period) {
       children: children.sort(byChildName).map((child) => ({
         id: child.id,
         displayName: child.displayName,
-        status: bestStatus(child.validations),
+        status: statusOf(child.id),
       })),
     }));
 }

@@ -1,0 +1,1 @@
+CREATE INDEX ON assessments (period_id);
