@@ -39,8 +39,29 @@ test('principals hear of an import’s validation counts', async () => {
   await assertTold(await addSchool(server), PRINCIPALS, {
     kind: 'validation',
     targetPath: '/periods',
-    body: /44 validated, 1 pending, 1 invalid/,
+    body: /^Results imported for Fall and Winter\. Of 26 children/,
   });
+});
+
+test('an import’s counts are the periods screen’s, whatever retests and leavers it holds', async () => {
+  const { school, told, principal } = await quietSchool();
+  await school.import(
+    'results',
+    'student_id,period,date,validation',
+    '0101,Spring,2027-04-13,invalid',
+    '0101,Spring,2027-04-14,validated',
+    '0101,Spring,2027-04-15,validated',
+    '0102,Spring,2027-04-14,pending',
+    '0114,Spring,2027-04-14,validated',
+  );
+  const { counts } = (await principal.get('/periods')).items.at(-1);
+  assert.deepEqual(counts, { validated: 1, pending: 1, invalid: 0, notAssessed: 24 });
+  await told(
+    PRINCIPALS,
+    'validation',
+    '/periods',
+    'Results imported for Spring. Of 26 children on the roster, Spring has 1 validated, 1 pending, 0 invalid and 24 not assessed.',
+  );
 });
 
 test('a request, its reminder and its decision each reach the right people', async () => {

@@ -12,6 +12,7 @@ export async function loadPeriods(tx, environment) {
   const { periods: all } = await tx.row(sql`SELECT ${everyYear} AS periods`);
   const current = all.filter(({ year }) => year === environment.year);
   return {
+    all,
     byName: groupBy(all, (period) => fold(period.name)),
     unknown: (name) => notInThisYear('period', name, current, environment),
   };

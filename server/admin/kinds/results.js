@@ -1,7 +1,5 @@
 import { VALIDATIONS } from '@transom/domain/periods';
-import { listed } from '@transom/domain/text';
 import { sql } from '../../db/sql.js';
-import { notify, PRINCIPALS } from '../../notifications/notify.js';
 import { DATE_COLUMN } from '../cells/dates.js';
 import { keyword, writeYesOrNo, yesOrNo } from '../cells/keywords.js';
 import { numberFrom, withUnit } from '../cells/numbers.js';
@@ -11,6 +9,7 @@ import { childLabel, KNOWN_STUDENT_ID, loadChildren } from './directories.js';
 import { checkNamedChild } from './names.js';
 import { PERIOD_COLUMN } from './periods.js';
 import { checkUnits, noteNewNames, noteUnreadScores } from './resultChecks.js';
+import { notifyOfResults } from './resultNews.js';
 import {
   checkNewResultDate,
   loadPeriods,
@@ -78,13 +77,6 @@ async function loadStored({ tx, environment }, rows) {
   return new Map(assessments.map((assessment) => [keyOf(assessment), assessment]));
 }
 
-function notifyPrincipals({ tx, environment }, periods, tally) {
-  const names = listed([...periods].map((period) => periodLabel(period, environment)));
-  const body = `Results imported for ${names}: ${tally}.`;
-  const message = { to: PRINCIPALS, kind: 'validation', targetPath: '/periods', body };
-  return notify(tx, { environmentId: environment.id }, message);
-}
-
 async function plan(run, rows, { children, periods, spellers }) {
   checkUnits(run, rows);
   noteUnreadScores(run, rows);
@@ -100,7 +92,6 @@ async function plan(run, rows, { children, periods, spellers }) {
     regulated: null,
   };
   const changed = [];
-  const periodsInFile = new Set();
   const counts = Object.fromEntries(VALIDATIONS.map((validation) => [validation, 0]));
 
   const recordOf = (values) => `${values.period[0].id} ${values.date} ${values.student_id}`;
@@ -127,7 +118,6 @@ async function plan(run, rows, { children, periods, spellers }) {
       run.note(`Filed under ${periodLabel(period, run.environment)}, by their dates`, label);
     }
     if (!stored && values.date > run.environment.today) run.note('Dated in the future', label);
-    periodsInFile.add(period);
     counts[assessment.validation] += 1;
   }
 
@@ -137,7 +127,9 @@ async function plan(run, rows, { children, periods, spellers }) {
 
   return async () => {
     await run.store('assessments', 'student_id, period_id, date', changed);
-    if (changed.length > 0) await notifyPrincipals(run, periodsInFile, tally);
+    const changedIn = new Set(changed.map(({ periodId }) => periodId));
+    const withNews = periods.all.filter(({ id }) => changedIn.has(id));
+    if (withNews.length > 0) await notifyOfResults(run, withNews);
   };
 }
 

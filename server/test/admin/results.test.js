@@ -81,7 +81,10 @@ test('principals are told the validation counts, unless nothing was stored', asy
   const told = await db.rows(sql`
     SELECT role, body FROM notifications JOIN users u ON u.id = user_id
     WHERE environment_id = ${school.id}`);
-  const body = 'Results imported for Fall and Winter: 44 validated, 1 pending, 1 invalid.';
+  const body =
+    'Results imported for Fall and Winter. Of 26 children on the roster, ' +
+    'Fall has 22 validated, 0 pending, 0 invalid and 4 not assessed; ' +
+    'Winter has 19 validated, 0 pending, 1 invalid and 6 not assessed.';
   assert.deepEqual(told, Array(2).fill({ role: 'principal', body }));
   await assertExpectedFigures(school);
 });

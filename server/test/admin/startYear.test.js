@@ -121,6 +121,8 @@ test('a late result is filed under last year, whose periods file is refused', as
   assert.ok(noted(await school.import('results', late), /Filed under Spring 2026-27/));
   const profile = await (await school.as()).get(`/students/${studentId}/profile`);
   assert.deepEqual([profile, ...profile.earlierYears].map(brainScores), [[null], [37, 44, 52]]);
+  const { items } = await (await school.as()).get('/notifications');
+  assert.equal(items[0].body, 'Results imported for Fall 2026-27 and Spring 2026-27.');
 });
 
 test('a new year must follow the current one and its results', async () => {
