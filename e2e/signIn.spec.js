@@ -14,6 +14,17 @@ test('a wrong code is refused, and a new one works', async ({ phone, school }) =
   await expect(phone.heading('Cedar')).toBeVisible();
 });
 
+test('the code can still be entered after the app was closed', async ({ page, phone, school }) => {
+  await phone.open(`/classrooms/${school.rooms.Cedar}`);
+  const code = await phone.askForCode(LOGINS.principal);
+  await expect(phone.field('Six-digit code')).toBeVisible();
+  await page.reload();
+  await phone.type('Six-digit code', code);
+  await phone.tap('Back');
+  await phone.signOut();
+  await expect(phone.field('School email')).toBeEmpty();
+});
+
 test('an unreachable server and a slow one each say so, and offer a retry', async ({
   page,
   phone,

@@ -9,8 +9,8 @@ const NOT_AN_EMAIL = 'Enter your email address, like name@school.org.';
 
 export function useSignIn() {
   const { session } = useServices();
-  const [email, setEmail] = useState('');
-  const [sentTo, setSentTo] = useState(null);
+  const [sentTo, setSentTo] = useState(session.awaitedAddress);
+  const [email, setEmail] = useState(sentTo ?? '');
   const [code, setCode] = useState('');
   const {
     mutate: attempt,
@@ -59,6 +59,7 @@ export function useSignIn() {
     changeEmail() {
       reset();
       setSentTo(null);
+      session.stopAwaiting();
     },
   };
 }

@@ -1,6 +1,7 @@
+import { SIGN_IN } from '@transom/domain/limits';
 import { ROUTES } from '@/config/routes';
 import { createSavedRecords } from './savedRecords';
-import { isEndedSession, isSession } from './storedShapes';
+import { isCodeRequest, isEndedSession, isSession } from './storedShapes';
 
 const CURRENT = 'current';
 
@@ -18,6 +19,8 @@ export function createSession({ storage, request, onLeave }) {
   const saved = createSavedRecords(storage, 'transom.session.', isSession);
   // Tokens signed out of without a connection, which the server has yet to hear about.
   const ended = createSavedRecords(storage, 'transom.ended.', isEndedSession);
+  // A phone may close the app while its user is reading the mail.
+  const codeRequest = createSavedRecords(storage, 'transom.codeRequest.', isCodeRequest);
   const current = () => saved.get(CURRENT) ?? null;
 
   function become(next) {
@@ -41,8 +44,20 @@ export function createSession({ storage, request, onLeave }) {
     current,
     revokeEnded,
     scope: () => scopeOf(current()),
-    load: () => Promise.all([saved.load(), ended.load()]),
-    requestCode: (email) => request(ROUTES.requestCode, { method: 'POST', body: { email } }),
+    load: () => Promise.all([saved.load(), ended.load(), codeRequest.load()]),
+
+    async requestCode(email) {
+      await request(ROUTES.requestCode, { method: 'POST', body: { email } });
+      await codeRequest.put(CURRENT, { email, at: new Date().toISOString() });
+    },
+
+    /** The address that was sent a code which may still work. */
+    awaitedAddress() {
+      const { email, at } = codeRequest.get(CURRENT) ?? {};
+      return Date.now() - Date.parse(at) < SIGN_IN.codeMinutes * 60_000 ? email : null;
+    },
+
+    stopAwaiting: () => codeRequest.remove(CURRENT),
 
     async verifyCode(email, code) {
       const { token, profile } = await request(ROUTES.verifyCode, {
@@ -50,6 +65,7 @@ export function createSession({ storage, request, onLeave }) {
         body: { email, code },
       });
       await become({ token, profile, environmentId: environmentFor(profile) });
+      await codeRequest.remove(CURRENT);
     },
 
     chooseEnvironment: (id) =>

@@ -81,4 +81,6 @@ export const isSession = (row) =>
 
 export const isEndedSession = having({ token: text });
 
+export const isCodeRequest = having({ email: text, at: instant });
+
 export const isConfig = having({ minVersion: text });
