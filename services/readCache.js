@@ -5,7 +5,6 @@ import { createCappedStorage } from './cappedStorage';
 
 // Browsers hold about 5 million characters and Android 6 MB.
 const CAPACITY = 3_000_000;
-const KEY_PREFIX = 'read';
 // With these three, any room can be walked and any child chosen.
 const ESSENTIAL = [ROUTES.dashboard, ROUTES.questions, ROUTES.directory];
 
@@ -24,15 +23,15 @@ export function createReadCache({ storage, version, currentScope, call }) {
       // An answer can arrive after its reader has signed out.
       setItem: (key, text) => key.includes(`"${currentScope()}"`) && capped.setItem(key, text),
     },
-    prefix: KEY_PREFIX,
+    prefix: 'read',
     buster: version,
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });
   const client = new QueryClient({
     queryCache: new QueryCache({
-      onError: (error, { queryHash }) =>
-        isGone(error) && capped.removeItem(`${KEY_PREFIX}-${queryHash}`),
+      onError: (error, { queryKey }) =>
+        isGone(error) && persister.removeQueries({ queryKey, exact: true }),
     }),
     defaultOptions: {
       queries: {
