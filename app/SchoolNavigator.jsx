@@ -3,6 +3,7 @@ import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -19,7 +20,7 @@ import { useViewer } from '@/contexts/ViewerContext';
 import { useLayout } from '@/hooks/useLayout';
 import { usePushRegistration } from '@/hooks/usePush';
 import { RecoveryScreen } from './auth/RecoveryScreen';
-import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { isForPrincipals, STACK_SCREENS, TAB_SCREENS } from './screens';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that are out of sight.
 if (Platform.OS === 'web') enableScreens();
@@ -73,14 +74,14 @@ function TabsScreen() {
 function Frame({ state, navigation, children }) {
   const { hasRail } = useLayout();
   const chosen = getFocusedRouteNameFromRoute(state.routes[0]) ?? TABS[0].name;
+  // In one step, a browser would replace its first history entry, and Back would leave the app.
+  function openTab(screen) {
+    if (state.index > 0) navigation.dispatch(StackActions.popToTop());
+    setTimeout(() => navigation.navigate('Tabs', { screen }));
+  }
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.frame}>
-      {hasRail && (
-        <SideRail
-          chosen={chosen}
-          onChoose={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })}
-        />
-      )}
+      {hasRail && <SideRail chosen={chosen} onChoose={openTab} />}
       <View role="main" style={styles.main}>
         {children}
       </View>
@@ -93,7 +94,7 @@ export function SchoolNavigator({ push, startsAtHome, onOpened }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   const { isPrincipal } = useViewer();
-  const screens = STACK_SCREENS.filter(([, path]) => isPrincipal || !path.startsWith('write/'));
+  const screens = STACK_SCREENS.filter(([, path]) => isPrincipal || !isForPrincipals(path));
   usePushRegistration();
 
   useEffect(() => {

@@ -55,3 +55,5 @@ export const STACK_SCREENS = [
   ['Settings', 'settings', () => SettingsScreen],
   ['Unsent', 'unsent', () => UnsentScreen],
 ];
+
+export const isForPrincipals = (path) => path.startsWith('write/') || path === 'walkthroughs';

@@ -6,9 +6,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** One record in a list, which opens when pressed. */
-export function ListCard({ leading, title, beside, subtitle, onPress, children }) {
+export function ListCard({ leading, title, beside, subtitle, dense, onPress, children }) {
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, dense && styles.dense]}>
       <Line gap="md">
         {leading}
         <Stack gap="none" fills>
@@ -27,5 +27,6 @@ export function ListCard({ leading, title, beside, subtitle, onPress, children }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10 },
+  dense: { gap: space.xs, paddingVertical: space.md },
   titleLine: { rowGap: space.xs },
 });

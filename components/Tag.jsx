@@ -34,12 +34,19 @@ export function CountTag({ count, of, icon }) {
   return count ? <Tag tone="plain" icon={icon} text={counted(count, of)} /> : null;
 }
 
+/** "3 rose", which opens those children. With none, it is plain and opens nothing. */
+export function Headcount({ count, words, tone, onPress }) {
+  return <Tag text={`${count} ${words}`} {...(count ? { tone, onPress } : { tone: 'plain' })} />;
+}
+
 export function FidelityTag({ level }) {
   return <Tag tone={FOI_TONE[level] ?? 'plain'} text={foiLabel(level)} />;
 }
 
-export function ProgramBadge({ program }) {
-  const { fill, text } = PROGRAM_COLORS[program];
+/** `on` a ground of its own color, a badge trades its two colors. */
+export function ProgramBadge({ program, on }) {
+  const own = PROGRAM_COLORS[program];
+  const { fill, text } = own.fill === on ? { fill: own.text, text: own.fill } : own;
   return (
     <View style={[styles.tag, styles.badge, { backgroundColor: fill }]}>
       <Text kind="smallLabel" color={text}>

@@ -1,6 +1,6 @@
 import { color } from '@transom/domain/palette';
 
-export { color, DIRECTION_TONE, FOI_TONE, PANES, tone } from '@transom/domain/palette';
+export { color, DIRECTION_TONE, FOI_TONE, growthTone, PANES, tone } from '@transom/domain/palette';
 
 export const PROGRAM_COLORS = {
   NM: { fill: color.purple, text: color.white },

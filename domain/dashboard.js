@@ -8,9 +8,15 @@ import { compareText, counted } from './text.js';
 const WALKTHROUGH_DUE_DAYS = 30;
 const MANY_BELOW_SHARE = 1 / 4;
 
+function overdueWalkthrough({ walkedOn }, today) {
+  if (!walkedOn) return foiLabel(null);
+  const days = daysBetween(walkedOn, today);
+  return days > WALKTHROUGH_DUE_DAYS && `No walkthrough in ${days} days`;
+}
+
 /** Why a room needs attention. The list's order rests on these and on nothing hidden. */
 export function attentionReasons(room, today) {
-  const { walkedOn, belowCount, brainScore, pendingRequests } = room;
+  const { growthState, belowCount, brainScore, pendingRequests } = room;
   const reasons = {
     fidelity: room.foiLevel === 'Low' && foiLabel('Low'),
     growth: room.growthPoints < 0 && growthLabel(room),
@@ -19,10 +25,7 @@ export function attentionReasons(room, today) {
       belowCount >= brainScore.count * MANY_BELOW_SHARE &&
       `${belowCount} of ${brainScore.count} below ${NEEDS_IMPROVEMENT_BELOW}`,
     request: pendingRequests > 0 && counted(pendingRequests, 'pending request'),
-    walkthrough: walkedOn
-      ? daysBetween(walkedOn, today) > WALKTHROUGH_DUE_DAYS &&
-        `No walkthrough in ${daysBetween(walkedOn, today)} days`
-      : foiLabel(null),
+    walkthrough: growthState !== 'noChildren' && overdueWalkthrough(room, today),
     focus: isReviewDue(room.focusReviewOn, today) && 'Focus review due',
   };
   return Object.entries(reasons).flatMap(([kind, text]) => (text ? [{ kind, text }] : []));

@@ -15,6 +15,9 @@ export function foiLevelOf(meanRating) {
 
 export const showFoi = (meanRating) => String(rounded(meanRating, [MODERATE_FROM, HIGH_FROM]));
 
+/** Stands in for a level or a rating that has not been given. */
+export const NOT_RATED = 'Not rated';
+
 export const foiLabel = (level) => (level ? `${level} Fidelity` : 'No walkthrough yet');
 
 /** `ratings` holds one rating per domain, in the fixed order. */

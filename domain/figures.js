@@ -34,6 +34,9 @@ export function directionOf(change) {
   return change > 0 ? 'rose' : 'fell';
 }
 
+/** A change of under one point. */
+export const isSlight = (points) => Math.abs(points) < 1;
+
 /** At most one decimal, and never up across a threshold: 49.96 becomes 49.9. */
 export function rounded(value, thresholds = []) {
   const nearest = (Math.sign(value) * Math.round(settle(Math.abs(value) * 10))) / 10;

@@ -1,4 +1,5 @@
 // The colors that the screens and the printed brief share.
+import { isSlight } from './figures.js';
 
 export const color = {
   page: '#E6E2D2',
@@ -36,6 +37,12 @@ export const tone = {
 
 export const FOI_TONE = { High: 'green', Moderate: 'amber', Low: 'red' };
 export const DIRECTION_TONE = { rose: 'green', held: 'purple', fell: 'red' };
+
+/** A slight rise is not green, so a room that stands still doesn't look as if it grew. */
+export function growthTone(points) {
+  if (points < 0) return DIRECTION_TONE.fell;
+  return isSlight(points) ? DIRECTION_TONE.held : DIRECTION_TONE.rose;
+}
 
 /** The logo's four panes, from left to right. */
 export const PANES = [color.button, color.lilac, color.sky, color.white];

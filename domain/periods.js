@@ -17,6 +17,12 @@ export const acceptsResultOn = ({ start, end, reopened = false }, date) =>
 export const currentPeriod = (periods, today) =>
   periods.filter((period) => period.start <= today).pop() ?? null;
 
+/** The current period, then the earlier ones going back, then those still to come. */
+export const byRelevance = (periods, today) => [
+  ...periods.filter(({ start }) => start <= today).reverse(),
+  ...periods.filter(({ start }) => start > today),
+];
+
 export function extensionProblems(period, end, today) {
   if (moment(end).isBefore(today)) return { end: 'The new end date can’t be in the past.' };
   if (moment(end).isAfter(period.end)) return null;

@@ -167,6 +167,7 @@ test('9. a closed period reopens, and can’t be extended into the past', async 
   await phone.tap(/^Children assessed/);
   await expect(phone.card('Fall')).toContainText('Closed');
   await phone.tap('Reopen', phone.card('Fall'));
+  await phone.tap('Reopen period');
   await expect(phone.card('Fall')).toContainText('Reopened');
 
   await phone.tap('Extend', phone.card('Fall'));

@@ -104,7 +104,8 @@ test('search and the grade filter narrow the children and leave the figures alon
   await expect(phone.card('Growth')).toContainText('+11.5%');
 
   await phone.open(`/classrooms/${school.rooms.Cedar}`);
-  await phone.choose('K');
+  await phone.tap('All grades');
+  await phone.choose(/^K/);
   const inCedar = await itemsOf(school.principal, `/students?classroomId=${school.rooms.Cedar}`);
   await expect(listed).toHaveCount(inCedar.filter(({ grade }) => grade === 'K').length);
   await expect(phone.card('Growth')).toContainText('−1.9%');
@@ -194,13 +195,4 @@ test('the brief downloads, with names only on request, and needs a connection', 
   await expect(phone.text(/^Offline/)).toBeVisible();
   await phone.tap('Share a one-page brief');
   await expect(phone.text('This needs a connection.')).toBeVisible();
-});
-
-test('a dashboard figure opens the rooms behind it', async ({ page, phone, school }) => {
-  await phone.open('/', school.principal);
-  await phone.tap(/^Fidelity/);
-  const sheet = phone.sheet('Fidelity (FOI)');
-  await expect(sheet).toContainText(/CedarLow Fidelity.*MapleModerate.*WillowHigh.*AspenNo walk/);
-  await phone.tap(/^Cedar/, sheet);
-  await expect(page).toHaveURL(new RegExp(school.rooms.Cedar));
 });

@@ -14,6 +14,14 @@ async function openAndFetchAhead({ page, phone, school }) {
   await phone.loseSignal();
 }
 
+test('a child never opened is still named offline', async ({ page, phone, school }) => {
+  await openAndFetchAhead({ page, phone, school });
+  await phone.tap(/^Maple/);
+  await phone.tap(/^Mateo Ruiz/, phone.group('Below 50'));
+  await expect(phone.heading('This couldn’t be loaded')).toBeVisible();
+  await expect(phone.heading('Mateo Ruiz')).toBeVisible();
+});
+
 test('a room never opened is walked offline, through a restart and a change of stage', async ({
   page,
   phone,

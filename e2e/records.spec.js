@@ -28,6 +28,16 @@ test('over-long text, an 11 MB file and a non-image are refused, and nothing typ
   await expect(phone.field('Note')).toHaveValue(tooLong);
 });
 
+test('a note’s room and child belong together', async ({ phone, school }) => {
+  await phone.open(`/write/note?studentId=${school.children['0106']}`, school.principal);
+  await expect(phone.button('Child: Mateo Ruiz')).toBeVisible();
+  await phone.tap(/^Classroom:/);
+  await phone.choose('Cedar');
+  await phone.tap('Child: None');
+  await expect(phone.sheet('Choose a child')).toContainText('Cedar');
+  await expect(phone.sheet('Choose a child')).not.toContainText('Maple');
+});
+
 test('a note is linked, edited, shared, found and deleted', async ({ phone, school }) => {
   await phone.open(`/students/${school.children['0106']}`, school.principal);
   await phone.tap('Add note');

@@ -16,7 +16,8 @@ async function tourFor(caller) {
   const note = await first('/notes?scope=mine', ({ attachmentIds }) => attachmentIds.length);
   const [{ studentId }] = await itemsOf(caller, '/recommendations');
   return [
-    ['/', ['tap', /^Compare|^FOI by domain/], ['choose', 'NM'], ['tap', 'Needs attention first']],
+    ['/', ['tap', /^Program models|^FOI by domain/]],
+    ['/', ['choose', 'NM'], ['tap', 'Needs attention first']],
     [maple, ['tab', 'Walkthroughs'], ['tab', 'Observations'], ['tap', 'Share a one-page brief']],
     [
       maple,

@@ -1,5 +1,4 @@
 import { incidentProblems, requestProblems } from '@transom/domain/forms';
-import { useState } from 'react';
 import { ROUTES } from '@/config/routes';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useAction } from './useAction';
@@ -10,8 +9,7 @@ import { usePagedRead } from './useRead';
 
 const countOf = ({ data, readMore }) => data?.length && `${data.length}${readMore ? '+' : ''}`;
 
-export function useBehaviorLists() {
-  const [segment, setSegment] = useState('Requests');
+export function useBehaviorLists(segment) {
   const reads = {
     Requests: usePagedRead(ROUTES.pendingRequests),
     Enrolled: usePagedRead(ROUTES.consultations.list()),
@@ -20,8 +18,6 @@ export function useBehaviorLists() {
     }),
   };
   return {
-    segment,
-    setSegment,
     read: reads[segment],
     counts: { Requests: countOf(reads.Requests), Enrolled: countOf(reads.Enrolled) },
   };

@@ -45,9 +45,11 @@ export function useDashboard(onQuiet) {
     chosen,
     rooms: [...found].sort(ROOM_ORDERS[order].compare),
     summary: summarizeRooms(chosen),
-    programs: (program ? [program] : PROGRAM_MODELS).map((model) => ({
-      model,
-      ...summarizeRooms(roomsOf(model)),
-    })),
+    programs: (program ? [program] : PROGRAM_MODELS)
+      .map((model) => ({
+        model,
+        ...summarizeRooms(roomsOf(model)),
+      }))
+      .filter(({ roomCount }) => roomCount > 0),
   };
 }

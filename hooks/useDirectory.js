@@ -7,12 +7,12 @@ const byName = (a, b) => compareText(a.name, b.name);
 function childOption({ id, displayName: name, studentNumber }, room) {
   const hasNamesake = room.children.some((other) => other.id !== id && other.displayName === name);
   const about = dotted(room.name, hasNamesake && `student number ${studentNumber}`);
-  return { value: id, label: name, about, name, classroomName: room.name };
+  return { value: id, label: name, about, name, classroomId: room.id, classroomName: room.name };
 }
 
 /** Every room and every child, by name, as a picker's options. */
-export function useDirectory() {
-  const read = useRead(ROUTES.directory);
+export function useDirectory(options) {
+  const read = useRead(ROUTES.directory, options);
   const rooms = read.data?.classrooms ?? [];
   return {
     read,

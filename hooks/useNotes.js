@@ -75,6 +75,13 @@ export function useNoteForm({ id, ...links }) {
     studentName: nameIn(children, 'student'),
   };
 
+  /** A child of another room is unlinked. */
+  function linkRoom(classroomId) {
+    const child = children.find(({ value }) => value === draft.values.studentId);
+    const stays = [null, draft.values.classroomId, child?.classroomId].includes(classroomId);
+    draft.change({ classroomId, ...(!stays && { studentId: null }) });
+  }
+
   function save(body) {
     const shown = {
       ...names,
@@ -87,5 +94,5 @@ export function useNoteForm({ id, ...links }) {
       { draft, done: 'Note saved.' },
     );
   }
-  return { original, draft, save, ...names };
+  return { original, draft, save, linkRoom, ...names };
 }

@@ -1,6 +1,5 @@
 import { gradeLabel } from '@transom/domain/classrooms';
 import { countedChildren, dotted } from '@transom/domain/text';
-import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { RoomOverview } from '@/components/classroom/RoomOverview';
 import { RoomNotes, RoomObservations, RoomWalkthroughs } from '@/components/classroom/RoomRecords';
@@ -9,10 +8,12 @@ import { UnsentBanner } from '@/components/outbox/UnsentBanner';
 import { Page } from '@/components/pages/Page';
 import { Loaded } from '@/components/states/Loaded';
 import { ProgramBadge } from '@/components/Tag';
+import { color } from '@/constants/theme';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useClassroom } from '@/hooks/useClassroom';
 import { useSavedDraft } from '@/hooks/useDraft';
 import { useJumps } from '@/hooks/useJumps';
+import { useRouteChoice } from '@/hooks/useRouteChoice';
 
 const RECORD_TABS = {
   Walkthroughs: RoomWalkthroughs,
@@ -25,7 +26,7 @@ export function ClassroomScreen({ route, navigation }) {
   const classroomId = route.params.id;
   const { isPrincipal } = useViewer();
   const { profile, room, choosePeriods } = useClassroom(classroomId);
-  const [tab, setTab] = useState('Overview');
+  const [tab, setTab] = useRouteChoice('tab', TAB_NAMES);
   const jumps = useJumps();
   const resumes = Boolean(useSavedDraft(`walkthrough/${classroomId}`));
   const Records = RECORD_TABS[tab];
@@ -52,7 +53,7 @@ export function ClassroomScreen({ route, navigation }) {
     <Page
       wide
       title={room?.name ?? 'Classroom'}
-      badge={room && <ProgramBadge program={room.programModel} />}
+      badge={room && <ProgramBadge program={room.programModel} on={color.plum} />}
       subtitle={
         room &&
         dotted(

@@ -13,7 +13,7 @@ import { useJumps } from '@/hooks/useJumps';
 import { useNoteForm } from '@/hooks/useNotes';
 
 export function NoteFormScreen({ route: { params = {} }, navigation }) {
-  const { original, draft, save, classroomName, studentName } = useNoteForm(params);
+  const { original, draft, save, linkRoom, classroomName, studentName } = useNoteForm(params);
   const { values, change, field } = draft;
   const jumps = useJumps();
   // A note becomes shared by choosing its readers, from the note's own page.
@@ -54,16 +54,19 @@ export function NoteFormScreen({ route: { params = {} }, navigation }) {
         <Text kind="small">{VISIBILITY[values.visibility].about}</Text>
       </Card>
       <Card title="Link it to">
-        <DirectoryField
-          optional
-          of="rooms"
-          value={values.classroomId}
-          shown={classroomName}
-          onChoose={({ value }) => change({ classroomId: value })}
-        />
+        {!values.observationId && (
+          <DirectoryField
+            optional
+            of="rooms"
+            value={values.classroomId}
+            shown={classroomName}
+            onChoose={({ value }) => linkRoom(value)}
+          />
+        )}
         <DirectoryField
           optional
           of="children"
+          inRoom={values.classroomId}
           value={values.studentId}
           shown={studentName}
           onChoose={({ value }) => change({ studentId: value })}

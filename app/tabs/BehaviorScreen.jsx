@@ -7,6 +7,7 @@ import { TabPage } from '@/components/pages/TabPage';
 import { Blank } from '@/components/states/Blank';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useBehaviorLists } from '@/hooks/useBehavior';
+import { useRouteChoice } from '@/hooks/useRouteChoice';
 
 const REQUEST = { title: 'Request consultation', screen: 'RequestForm' };
 const SEGMENTS = {
@@ -47,7 +48,8 @@ const SEGMENTS = {
 
 export function BehaviorScreen({ navigation }) {
   const { isPrincipal } = useViewer();
-  const { segment, setSegment, read, counts } = useBehaviorLists();
+  const [segment, setSegment] = useRouteChoice('list', Object.keys(SEGMENTS));
+  const { read, counts } = useBehaviorLists(segment);
   const { action, ...list } = SEGMENTS[segment];
   const chips = Object.keys(SEGMENTS).map((value) => ({
     value,

@@ -1,16 +1,16 @@
-import { PROGRAM_MODELS } from '@transom/domain/classrooms';
 import { Button } from '@/components/Button';
 import { warmCharts } from '@/components/charts/SkiaShapes';
-import { Chips } from '@/components/Chips';
-import { ProgramOverview } from '@/components/dashboard/ProgramOverview';
+import { ProgramCard } from '@/components/dashboard/ProgramOverview';
 import { RoomCard } from '@/components/dashboard/RoomCard';
 import { RoomListControls } from '@/components/dashboard/RoomListControls';
+import { Shortcuts, WalkthroughsShortcut } from '@/components/dashboard/Shortcuts';
 import { SummaryCards } from '@/components/dashboard/SummaryCards';
+import { Stack } from '@/components/Flow';
 import { TabPage } from '@/components/pages/TabPage';
+import { ProgramChips } from '@/components/ProgramChips';
 import { Blank } from '@/components/states/Blank';
 import { useDashboard } from '@/hooks/useDashboard';
-
-const PROGRAM_CHIPS = [{ value: null, label: 'All' }, ...PROGRAM_MODELS];
+import { useLayout } from '@/hooks/useLayout';
 
 function NoRooms({ read, chosen, program, search, setSearch, setProgram }) {
   if (chosen.length > 0) {
@@ -49,19 +49,29 @@ function NoRooms({ read, chosen, program, search, setSearch, setProgram }) {
 export function DashboardScreen() {
   const dashboard = useDashboard(warmCharts);
   const { read, rooms, chosen, summary, programs, program, setProgram } = dashboard;
+  const { twoColumns } = useLayout();
+  const Programs = twoColumns ? ProgramCard : Shortcuts;
   return (
     <TabPage
       title="Dashboard"
+      corner={<WalkthroughsShortcut />}
       read={read}
       items={rooms}
       renderItem={(room) => <RoomCard room={room} />}
       empty={<NoRooms {...dashboard} />}
     >
-      <Chips label="Program model" options={PROGRAM_CHIPS} value={program} onChange={setProgram} />
+      <ProgramChips value={program} onChange={setProgram} />
       {chosen.length > 0 && (
         <>
-          <SummaryCards rooms={chosen} summary={summary} period={read.data.period} />
-          <ProgramOverview programs={programs} period={read.data.period} />
+          <Stack gap={twoColumns ? 'md' : 'sm'}>
+            <SummaryCards
+              rooms={chosen}
+              summary={summary}
+              program={program}
+              period={read.data.period}
+            />
+            <Programs programs={programs} program={program} period={read.data.period} />
+          </Stack>
           <RoomListControls {...dashboard} />
         </>
       )}

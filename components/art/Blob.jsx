@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { color } from '@/constants/theme';
 
@@ -13,16 +13,29 @@ export function PageBlob({ style }) {
   );
 }
 
-/** The darker shape in the corner of a page's header. */
-export function CornerBlob({ fill }) {
+const SHADES = { plum: color.deepPlum, purple: color.link };
+const [ABOVE_SEAM, BELOW_SEAM] = [160, 64];
+
+/** The darker shape in a header's corner. The title bar and the tabs under it each show a `half`. */
+export function CornerBlob({ tint, half, fold }) {
   return (
-    <Svg aria-hidden width={170} height={62} viewBox="0 0 170 62" style={styles.corner}>
-      <Path d="M6 0C0 22 22 30 48 30 84 30 88 62 124 62 148 62 164 52 170 40V0Z" fill={fill} />
-    </Svg>
+    <Animated.View
+      aria-hidden
+      style={[styles.corner, styles[half], fold && { opacity: fold.between(1, 0) }]}
+    >
+      <Svg width={190} height={ABOVE_SEAM + BELOW_SEAM}>
+        <Path
+          d="M120 0C116 56 22 70 12 122 5 160 48 164 82 178 122 194 142 234 190 214V0Z"
+          fill={SHADES[tint]}
+        />
+      </Svg>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { position: 'absolute', top: 0, height: 260, pointerEvents: 'none' },
-  corner: { position: 'absolute', top: 0, right: 0 },
+  corner: { position: 'absolute', right: 0, pointerEvents: 'none' },
+  upper: { bottom: -BELOW_SEAM },
+  lower: { top: -ABOVE_SEAM },
 });

@@ -1,4 +1,10 @@
-import { foiLevelOf, RATING_LABELS, showFoi, TOP_RATING } from '@transom/domain/fidelity';
+import {
+  foiLevelOf,
+  NOT_RATED,
+  RATING_LABELS,
+  showFoi,
+  TOP_RATING,
+} from '@transom/domain/fidelity';
 import { FOI_TONE } from '@/constants/theme';
 import { Line, Stack } from '../Flow';
 import { Text } from '../Text';
@@ -14,7 +20,7 @@ export function DomainRatings({ partA, averaged, track }) {
             <Text kind={averaged ? 'small' : 'body'} fills>
               {domain}
             </Text>
-            {!averaged && <Text kind="small">{RATING_LABELS[rating] ?? 'Not rated yet'}</Text>}
+            {!averaged && <Text kind="small">{RATING_LABELS[rating] ?? NOT_RATED}</Text>}
             {rating !== null && (
               <Text kind={averaged ? 'smallLabel' : 'strong'}>{showFoi(rating)}</Text>
             )}

@@ -10,7 +10,7 @@ import { Text } from '../Text';
 import { Tile, Tiles } from '../Tile';
 
 const LATELY = `Last ${RECENT_DAYS} days`;
-const BEFORE = `${RECENT_DAYS} days before`;
+const BEFORE = `prior ${RECENT_DAYS} days`;
 
 const tallySheet = (title, children, what = 'incident', subtitle = LATELY) => (
   <ChildrenSheet
@@ -44,7 +44,7 @@ export function IncidentsCard({ profile: { incidents } }) {
           <Tile
             tone="plain"
             figure={countBefore}
-            caption={BEFORE}
+            caption={`in the ${BEFORE}`}
             onPress={() =>
               open(tallySheet('Incidents', childrenBefore, 'incident', `The ${BEFORE}`))
             }

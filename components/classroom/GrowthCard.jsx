@@ -1,4 +1,4 @@
-import { directionOf, isGiven, showChangeBetween, showScore } from '@transom/domain/figures';
+import { isGiven, showChangeBetween, showScore } from '@transom/domain/figures';
 import {
   growthHeadline,
   growthOutlook,
@@ -7,7 +7,7 @@ import {
 } from '@transom/domain/profile/wording';
 import { countedChildren } from '@transom/domain/text';
 import { StyleSheet } from 'react-native';
-import { color, DIRECTION_TONE, space, tone } from '@/constants/theme';
+import { color, DIRECTION_TONE, growthTone, space, tone } from '@/constants/theme';
 import { useSheet } from '@/hooks/useSheet';
 import { SmallDoorway } from '../art/SmallDoorway';
 import { TextButton } from '../Button';
@@ -15,7 +15,7 @@ import { Card } from '../Card';
 import { ScoreLine } from '../charts/ScoreLine';
 import { Line, Stack } from '../Flow';
 import { ChildrenSheet } from '../sheets/ChildrenSheet';
-import { Tag, Tags } from '../Tag';
+import { Headcount, Tag, Tags } from '../Tag';
 import { Text } from '../Text';
 import { CountingSheet } from './CountingSheet';
 import { PeriodChoice } from './PeriodChoice';
@@ -24,7 +24,7 @@ function Headline({ growth }) {
   const { figure, caption, caution } = growthHeadline(growth);
   return (
     <Line wraps style={styles.headline}>
-      <Text kind="title" color={tone[DIRECTION_TONE[directionOf(growth.points)]].text}>
+      <Text kind="title" color={tone[growthTone(growth.points)].text}>
         {figure}
       </Text>
       <Text kind="small">{caption}</Text>
@@ -79,10 +79,11 @@ export function GrowthCard({ profile, onChoosePeriods, ref }) {
         <Tags>
           {growth &&
             Object.entries(DIRECTION_TONE).map(([direction, shade]) => (
-              <Tag
+              <Headcount
                 key={direction}
                 tone={shade}
-                text={`${growth[direction]} ${direction}`}
+                count={growth[direction]}
+                words={direction}
                 onPress={() => open(<ChildrenSheet {...movers(profile, direction)} />)}
               />
             ))}

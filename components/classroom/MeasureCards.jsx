@@ -1,4 +1,4 @@
-import { BAND_LABELS, BANDS, showScore } from '@transom/domain/figures';
+import { AMBER_FROM, BAND_LABELS, BANDS, GREEN_FROM, showScore } from '@transom/domain/figures';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { useSheet } from '@/hooks/useSheet';
@@ -8,9 +8,15 @@ import { Meter } from '../charts/Meter';
 import { ScoreBars } from '../charts/ScoreBars';
 import { Line, Stack } from '../Flow';
 import { ChildrenSheet } from '../sheets/ChildrenSheet';
-import { Tag } from '../Tag';
+import { Headcount } from '../Tag';
 import { Text } from '../Text';
 import { asBar, describeMeasure, measureRows } from './measures';
+
+const BAND_WORDS = {
+  red: BAND_LABELS.red,
+  amber: `at ${AMBER_FROM}–${GREEN_FROM - 1}`,
+  green: `at ${GREEN_FROM}+`,
+};
 
 function EfDomain({ profile, domain, open }) {
   const everyone = measureRows(profile, domain);
@@ -32,10 +38,11 @@ function EfDomain({ profile, domain, open }) {
       />
       <Line wraps style={styles.bands}>
         {bands.map(({ tone, label, rows }) => (
-          <Tag
+          <Headcount
             key={tone}
             tone={tone}
-            text={`${label}: ${rows.length}`}
+            count={rows.length}
+            words={BAND_WORDS[tone]}
             onPress={() => open(<ChildrenSheet title={domain.name} subtitle={label} rows={rows} />)}
           />
         ))}

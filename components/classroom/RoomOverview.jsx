@@ -38,9 +38,9 @@ export function RoomOverview({ profile, jumps, onChoosePeriods }) {
   const whole = useDeferredValue(true, false);
   if (profile.growthState === 'noChildren') return <EmptyRoom profile={profile} />;
 
+  const fidelity = whole && <FidelityCard ref={jumps.place('fidelity')} profile={profile} />;
   const lowerSections = whole && (
     <>
-      <FidelityCard ref={jumps.place('fidelity')} profile={profile} />
       <AssessmentsCard profile={profile} />
       <EfCard profile={profile} />
       <AreasCard profile={profile} />
@@ -60,11 +60,13 @@ export function RoomOverview({ profile, jumps, onChoosePeriods }) {
           onChoosePeriods={onChoosePeriods}
         />
         <SkillsCard profile={profile} />
+        {twoColumns && fidelity}
         {twoColumns && lowerSections}
       </>
       <>
         {(whole || twoColumns) && <StrategiesCard profile={profile} />}
         {(whole || twoColumns) && <SupportCard ref={jumps.place('support')} profile={profile} />}
+        {!twoColumns && fidelity}
         {whole && <RosterCard profile={profile} />}
         {!twoColumns && lowerSections}
       </>

@@ -1,11 +1,11 @@
 import { gradeLabel } from '@transom/domain/classrooms';
 import { isGiven, showAge, showScore } from '@transom/domain/figures';
-import { dotted, filterBySearch } from '@transom/domain/text';
+import { countedChildren, dotted, filterBySearch } from '@transom/domain/text';
 import { useState } from 'react';
 import { capitalized } from '@/utils/words';
 import { Card } from '../Card';
 import { ChildRow } from '../ChildRow';
-import { Chips } from '../Chips';
+import { ChoiceButton } from '../ChoiceButton';
 import { Stack } from '../Flow';
 import { SearchField } from '../forms/SearchField';
 import { Subheading } from '../Subheading';
@@ -53,22 +53,23 @@ export function RosterCard({ profile: { children, groups, classroom } }) {
   const grades = [
     ...new Set([classroom.grade, ...children.map((child) => child.grade).sort()]),
   ].filter((one) => children.some((child) => child.grade === one));
-  const gradeChips = [
-    { value: null, label: 'All grades' },
-    ...grades.map((value) => ({ value, label: gradeLabel(value) })),
-  ];
-  const found = filterBySearch(children, search, (child) => child.displayName).filter(
-    (child) => !grade || child.grade === grade,
-  );
+  const inGrade = (one) => children.filter((child) => !one || child.grade === one);
+  const gradeOptions = [null, ...grades].map((value) => ({
+    value,
+    label: value ? gradeLabel(value) : 'All grades',
+    about: countedChildren(inGrade(value).length),
+  }));
+  const found = filterBySearch(inGrade(grade), search, (child) => child.displayName);
   const filtered = found.length < children.length;
 
   return (
     <Card
       title="Children"
-      aside={filtered ? `${found.length} of ${children.length}` : String(children.length)}
+      aside={
+        <ChoiceButton snug title="Grade" options={gradeOptions} value={grade} onChange={setGrade} />
+      }
     >
       <SearchField label="Search by name" value={search} onChange={setSearch} />
-      <Chips onCard label="Grade" options={gradeChips} value={grade} onChange={setGrade} />
       {groups.map((group) => {
         const members = found.filter(({ id }) => group.studentIds.includes(id));
         return (

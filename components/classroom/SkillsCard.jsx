@@ -1,3 +1,4 @@
+import { NO_SKILLS } from '@transom/domain/profile/wording';
 import { useState } from 'react';
 import { Card } from '../Card';
 import { ScoreBars } from '../charts/ScoreBars';
@@ -16,9 +17,7 @@ export function SkillsCard({ profile }) {
   if (skillScores.length === 0) {
     return (
       <Card title="Skill development">
-        <Text kind="quiet">
-          A bar for each skill appears with the first validated results that score skills.
-        </Text>
+        <Text kind="quiet">{NO_SKILLS}</Text>
       </Card>
     );
   }

@@ -1,4 +1,5 @@
 import { STRATEGY_KIND_LABELS } from '@transom/domain/profile/strategies';
+import { NO_STRATEGIES } from '@transom/domain/profile/wording';
 import { countedChildren, dotted, listed } from '@transom/domain/text';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useSheet } from '@/hooks/useSheet';
@@ -78,12 +79,7 @@ export function StrategiesCard({ profile }) {
             startsOpen={strategy === firstWithSteps}
           />
         ))}
-        {strategies.length === 0 && (
-          <Text kind="quiet">
-            Strategies are chosen from this room’s skill scores and walkthroughs. There is nothing
-            to go on yet.
-          </Text>
-        )}
+        {strategies.length === 0 && <Text kind="quiet">{NO_STRATEGIES}</Text>}
       </Stack>
     </Card>
   );

@@ -1,6 +1,7 @@
-import { directionOf, NEEDS_IMPROVEMENT_BELOW } from '@transom/domain/figures';
+import { NOT_RATED } from '@transom/domain/fidelity';
+import { NEEDS_IMPROVEMENT_BELOW } from '@transom/domain/figures';
 import { growthHeadline } from '@transom/domain/profile/wording';
-import { DIRECTION_TONE, FOI_TONE } from '@/constants/theme';
+import { FOI_TONE, growthTone } from '@/constants/theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { Tile, Tiles } from '../Tile';
@@ -9,11 +10,11 @@ function growthTile({ growth, growthState }) {
   if (!growth)
     return growthState === 'baseline'
       ? { figure: 'Baseline', caption: 'recorded' }
-      : { figure: 'No', caption: 'growth figure', tone: 'plain' };
+      : { figure: 'Not yet', caption: 'growth rate', tone: 'plain' };
   return {
     figure: growthHeadline(growth).figure,
     caption: growth.rate === null ? 'growth' : 'growth rate',
-    tone: DIRECTION_TONE[directionOf(growth.points)],
+    tone: growthTone(growth.points),
   };
 }
 
@@ -36,7 +37,7 @@ export function SummaryCard({ profile, onJump }) {
         <Tile {...growthTile(profile)} onPress={() => onJump('growth')} />
         <Tile {...supportTile(profile)} onPress={() => onJump('support')} />
         <Tile
-          figure={level ?? 'Unrated'}
+          figure={level ?? NOT_RATED}
           caption="Fidelity"
           tone={FOI_TONE[level] ?? 'plain'}
           onPress={() => onJump('fidelity')}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FOI_LEVELS, foiLabel, showFoi, TOP_RATING } from '@transom/domain/fidelity';
+import { FOI_LEVELS, foiLabel, NOT_RATED, showFoi, TOP_RATING } from '@transom/domain/fidelity';
 import { isGiven, showAge } from '@transom/domain/figures';
 import { counted, listed } from '@transom/domain/text';
 import { LinearGradient } from 'expo-linear-gradient';
@@ -86,7 +86,7 @@ const BY_ROOM = {
   },
 };
 
-export function SummaryCards({ summary, period, rooms }) {
+export function SummaryCards({ summary, program, period, rooms }) {
   const [sheet, open] = useSheet();
   const byRoom = (title) => ({
     title,
@@ -101,7 +101,7 @@ export function SummaryCards({ summary, period, rooms }) {
         <SummaryCard
           shade="purple"
           {...byRoom('Fidelity (FOI)')}
-          figure={foi.level ?? 'Not rated'}
+          figure={foi.level ?? NOT_RATED}
           caption={fidelityCaption(summary)}
         />
         <SummaryCard
@@ -122,7 +122,7 @@ export function SummaryCards({ summary, period, rooms }) {
           title="Children assessed"
           figure={`${assessed} of ${enrolled}`}
           caption={`${period?.name ?? 'Not started'} · see periods`}
-          onPress={() => navigation.navigate('Periods')}
+          onPress={() => navigation.navigate('Periods', program && { program })}
         />
       </Grid>
       {sheet}
@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
   card: {
     justifyContent: 'space-between',
-    gap: 6,
+    gap: space.xs,
     padding: space.md,
     paddingLeft: 14,
     borderRadius: radius.card,

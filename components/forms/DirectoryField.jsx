@@ -21,9 +21,9 @@ const LISTS = {
 };
 const NO_CHOICE = { value: null, label: 'None', name: null };
 
-function DirectorySheet({ of, optional, ...choice }) {
+function DirectorySheet({ of, inRoom, optional, ...choice }) {
   const { read, ...lists } = useDirectory();
-  const options = lists[of];
+  const options = lists[of].filter(({ classroomId }) => !inRoom || classroomId === inRoom);
   const { ask, search, none } = LISTS[of];
   return (
     <ChoiceSheet
@@ -44,7 +44,7 @@ function DirectorySheet({ of, optional, ...choice }) {
   );
 }
 
-/** Picks one `of` the school's "children" or "rooms". */
+/** Picks one `of` the school's "children" or "rooms". `inRoom` keeps to one room's children. */
 export function DirectoryField({ of, shown, problem, ...choice }) {
   const [open, setOpen] = useState(false);
   const { label, ask } = LISTS[of];

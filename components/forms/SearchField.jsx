@@ -5,7 +5,7 @@ import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { fieldLook } from './Field';
 
-export function SearchField({ label, value, onChange }) {
+export function SearchField({ label, value, onChange, autoFocus }) {
   return (
     <View style={styles.box}>
       <TextInput
@@ -14,6 +14,7 @@ export function SearchField({ label, value, onChange }) {
         placeholder={label}
         placeholderTextColor={color.muted}
         autoCorrect={false}
+        autoFocus={autoFocus}
         enterKeyHint="search"
         maxLength={LIMITS.phrase}
         value={value}

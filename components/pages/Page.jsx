@@ -1,11 +1,13 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, shadow, space } from '@/constants/theme';
+import { useFold } from '@/hooks/useFold';
 import { useLayout } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Line, Stack } from '../Flow';
-import { HeaderTabs, TitleBar } from './PageHeader';
+import { HeaderTabs } from './HeaderTabs';
 import { StatusInk } from './StatusInk';
+import { LIP, TitleBar } from './TitleBar';
 
 /**
  * A screen opened from a tab. `actions` are its main buttons: at the foot, or in the header of a
@@ -24,6 +26,7 @@ export function Page({
 }) {
   const { hasRail, gutter } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  const fold = useFold();
   const inset = { marginHorizontal: hasRail ? gutter : 0 };
   const actionsAbove = wide && hasRail;
   const actionsBelow = !actionsAbove && actions;
@@ -34,21 +37,23 @@ export function Page({
     >
       <StatusInk style="light" />
       <View style={[styles.above, inset]}>
-        <TitleBar {...bar} tint={tint} subtitle={!tabs && subtitle}>
+        <TitleBar {...bar} tint={tint} {...(tabs ? { fold } : { subtitle })}>
           {actionsAbove && <Line>{actions}</Line>}
           {corner}
         </TitleBar>
       </View>
-      <View style={[styles.underBar, actionsBelow && styles.underActions]}>
+      <View style={[styles.underBar, tabs && styles.underLip, actionsBelow && styles.underActions]}>
         <ScrollView
           ref={jumps?.attach}
           tabIndex={0}
+          onScroll={tabs && fold.onScroll}
+          scrollEventThrottle={16}
           refreshControl={usePullToRefresh()}
           keyboardShouldPersistTaps="handled"
         >
           <View style={inset}>
             {tabs ? (
-              <HeaderTabs tint={tint} subtitle={subtitle} tabs={tabs} />
+              <HeaderTabs tint={tint} subtitle={subtitle} tabs={tabs} fold={fold} />
             ) : (
               <View style={styles.barEdge} />
             )}
@@ -77,9 +82,10 @@ export function Page({
 const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', alignSelf: 'center' },
   readable: { maxWidth: 800 },
-  above: { zIndex: 1 },
+  above: { zIndex: 1, pointerEvents: 'box-none' },
   // Content shows beside the bars' rounded corners as it slides under them.
   underBar: { flex: 1, marginTop: -radius.bar },
+  underLip: { marginTop: -radius.bar - LIP },
   underActions: { marginBottom: -radius.bar },
   barEdge: { height: radius.bar },
   actions: {

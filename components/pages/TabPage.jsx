@@ -20,7 +20,7 @@ import { Freshness, NotLoaded } from '../states/Loaded';
 import { Text } from '../Text';
 import { StatusInk } from './StatusInk';
 
-function TabHeader({ title, action, read, children }) {
+function TabHeader({ title, corner, read, children }) {
   const navigation = useNavigation();
   const { gutter } = useLayout();
   return (
@@ -33,7 +33,7 @@ function TabHeader({ title, action, read, children }) {
             {title}
           </Text>
         </Stack>
-        {action}
+        {corner}
         <IconButton
           icon="settings-outline"
           label="Settings"
@@ -50,9 +50,19 @@ function TabHeader({ title, action, read, children }) {
 
 /**
  * A tab: its title and `children` above a virtualized list of cards. `action` is its main button,
- * which a phone keeps within reach of the thumb.
+ * which a phone keeps within reach of the thumb. `corner` takes its place on a large screen only.
  */
-export function TabPage({ title, read, items, renderItem, empty, columns, action, children }) {
+export function TabPage({
+  title,
+  read,
+  items,
+  renderItem,
+  empty,
+  columns,
+  action,
+  corner = action,
+  children,
+}) {
   const { top } = useSafeAreaInsets();
   const { gutter, cardColumns, twoColumns } = useLayout();
   const across = columns ?? cardColumns;
@@ -76,7 +86,7 @@ export function TabPage({ title, read, items, renderItem, empty, columns, action
           <View style={[styles.cell, { width: `${100 / across}%` }]}>{renderItem(item)}</View>
         )}
         ListHeaderComponent={
-          <TabHeader title={title} read={read} action={twoColumns && action}>
+          <TabHeader title={title} read={read} corner={twoColumns && corner}>
             {children}
           </TabHeader>
         }
@@ -106,7 +116,7 @@ const CELL_PADDING = space.md / 2;
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },
-  header: { padding: CELL_PADDING, paddingTop: space.xl },
+  header: { padding: CELL_PADDING, paddingTop: space.lg },
   settings: { backgroundColor: color.card },
   cell: { padding: CELL_PADDING },
   floating: {

@@ -7,6 +7,7 @@ import { capitalized } from '@/utils/words';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Line } from '../Flow';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { StatusCounts } from '../StatusCounts';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
@@ -21,8 +22,8 @@ const STATE_TONE = {
   closed: 'plain',
 };
 
-export function PeriodCard({ period }) {
-  const { id, name, start, end, state, counts } = period;
+export function PeriodCard({ period, program }) {
+  const { id, name, start, end, state, counts, countsByProgram } = period;
   const { isPrincipal } = useViewer();
   const { today, date } = useSchoolClock();
   const [sheet, open] = useSheet();
@@ -32,6 +33,16 @@ export function PeriodCard({ period }) {
   });
   const close = useAction({ path: ROUTES.periods.one(id, 'close'), done: `${name} is closed.` });
   const shownState = state === 'open' && start > today ? 'upcoming' : state;
+  const askToReopen = () =>
+    open(
+      <ConfirmSheet
+        title={`Reopen ${name}?`}
+        text="Your school office can then import late results for it, which may change its figures. You can close it again at any time."
+        kind="primary"
+        confirm="Reopen period"
+        onConfirm={reopen.run}
+      />,
+    );
 
   return (
     <Card title={name} aside={<Tag tone={STATE_TONE[shownState]} text={capitalized(shownState)} />}>
@@ -39,10 +50,16 @@ export function PeriodCard({ period }) {
         {date(start)} to {date(end)}
         {state === 'reopened' && '. Takes late results until it is closed.'}
       </Text>
-      <StatusCounts
-        counts={counts}
-        onOpen={(status) => open(<StatusSheet period={period} status={status} />)}
-      />
+      {shownState === 'upcoming' ? (
+        <Text kind="quiet">Results are counted here once it opens.</Text>
+      ) : (
+        <StatusCounts
+          counts={program ? countsByProgram[program] : counts}
+          onOpen={(status) =>
+            open(<StatusSheet period={period} program={program} status={status} />)
+          }
+        />
+      )}
       {isPrincipal && (
         <Line wraps>
           <Button
@@ -53,7 +70,14 @@ export function PeriodCard({ period }) {
             onPress={() => open(<ExtendSheet period={period} />)}
           />
           {state === 'closed' && (
-            <Button grows needsConnection title="Reopen" busy={reopen.busy} onPress={reopen.run} />
+            <Button
+              grows
+              needsConnection
+              kind="outline"
+              title="Reopen"
+              busy={reopen.busy}
+              onPress={askToReopen}
+            />
           )}
           {state === 'reopened' && (
             <Button grows needsConnection title="Close" busy={close.busy} onPress={close.run} />

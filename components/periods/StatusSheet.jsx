@@ -1,17 +1,19 @@
-import { FlatList } from 'react-native';
+import { dotted } from '@transom/domain/text';
 import { ROUTES } from '@/config/routes';
 import { ASSESSMENT_STATUS } from '@/constants/labels';
 import { useRead } from '@/hooks/useRead';
 import { Stack } from '../Flow';
 import { ChildRows } from '../sheets/ChildrenSheet';
-import { Sheet, sheetBody } from '../sheets/Sheet';
+import { Sheet } from '../sheets/Sheet';
+import { SheetList } from '../sheets/SheetList';
 import { Loaded } from '../states/Loaded';
 import { Subheading } from '../Subheading';
 
 /** The children with one status in a period, by room. */
-export function StatusSheet({ period, status, onClose }) {
+export function StatusSheet({ period, program, status, onClose }) {
   const read = useRead(ROUTES.periods.one(period.id));
   const rooms = read.data?.rooms
+    .filter(({ programModel }) => !program || programModel === program)
     .map(({ id, name, children }) => ({
       id,
       name,
@@ -19,10 +21,10 @@ export function StatusSheet({ period, status, onClose }) {
     }))
     .filter(({ rows }) => rows.length > 0);
   const list = (
-    <FlatList
+    <SheetList
       data={rooms}
       initialNumToRender={3}
-      contentContainerStyle={sheetBody}
+      gap="md"
       ListEmptyComponent={<Loaded read={read}>{() => <ChildRows rows={[]} />}</Loaded>}
       renderItem={({ item: { name, rows } }) => (
         <Stack role="group" aria-label={name}>
@@ -35,7 +37,7 @@ export function StatusSheet({ period, status, onClose }) {
   return (
     <Sheet
       title={ASSESSMENT_STATUS[status].label}
-      subtitle={period.name}
+      subtitle={dotted(period.name, program)}
       list={list}
       onClose={onClose}
     />

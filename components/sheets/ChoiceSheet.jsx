@@ -1,11 +1,12 @@
 import { filterBySearch } from '@transom/domain/text';
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { SearchField } from '../forms/SearchField';
 import { ChoiceRow } from '../Row';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
+import { SheetList } from './SheetList';
 
 /** Chooses one of `options`, each `{ value, label, about }`. `searchLabel` adds a search field. */
 export function ChoiceSheet({ options, value, onChoose, searchLabel, empty, ...sheet }) {
@@ -17,15 +18,10 @@ export function ChoiceSheet({ options, value, onChoose, searchLabel, empty, ...s
           <SearchField label={searchLabel} value={search} onChange={setSearch} />
         </View>
       )}
-      <FlatList
+      <SheetList
         data={filterBySearch(options, search, ({ label, about = '' }) => `${label} ${about}`)}
         keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={15}
-        // Opened from inside another list, a browser would give this one no scroller or padding.
-        renderScrollComponent={(props) => <ScrollView {...props} />}
         style={searchLabel && styles.steady}
-        contentContainerStyle={styles.options}
         ListEmptyComponent={
           options.length ? (
             <Text kind="quiet" centered>
@@ -56,5 +52,4 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.md },
   // So the field doesn't move as the matches get fewer.
   steady: { height: 520 },
-  options: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -2,7 +2,7 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
-export function ConfirmSheet({ text, confirm, onConfirm, children, ...sheet }) {
+export function ConfirmSheet({ text, kind = 'danger', confirm, onConfirm, children, ...sheet }) {
   function goAhead() {
     sheet.onClose();
     onConfirm();
@@ -10,7 +10,7 @@ export function ConfirmSheet({ text, confirm, onConfirm, children, ...sheet }) {
   const footer = (
     <>
       <Button grows kind="outline" title="Cancel" onPress={sheet.onClose} />
-      <Button grows kind="danger" title={confirm} onPress={goAhead} />
+      <Button grows kind={kind} title={confirm} onPress={goAhead} />
     </>
   );
   return (

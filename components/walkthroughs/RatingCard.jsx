@@ -12,7 +12,7 @@ import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 
-const SHORT_LABELS = ['Not at all', 'Beginning', 'Mostly', 'Fully'];
+const SHORT_LABELS = ['Not in place', 'Beginning', 'Mostly', 'Fully'];
 
 export function RatingCard({ domain, rating, problem, onRate, ref }) {
   const [sheet, open] = useSheet();
@@ -38,7 +38,9 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
       title={domain}
       wrong={problem}
       aside={<TextButton snug title="Rating guide" onPress={() => open(guide)} />}
+      style={styles.card}
     >
+      <Text>{asks}</Text>
       <Line
         gap="xs"
         role="radiogroup"
@@ -72,7 +74,7 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
           );
         })}
       </Line>
-      <Text kind="small">{meanings[rating] ?? asks}</Text>
+      {meanings[rating] && <Text kind="small">{meanings[rating]}</Text>}
       <Problem text={problem} />
       {sheet}
     </Card>
@@ -80,6 +82,7 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.sm },
   ratings: { alignItems: 'stretch' },
   rating: {
     flex: 1,

@@ -2,9 +2,26 @@ import { rateFidelity, ratingsOf, showFoi, TOP_RATING } from '@transom/domain/fi
 import { SIGHTING_LABELS } from '@transom/domain/focus';
 import { Card } from '../Card';
 import { DomainRatings } from '../charts/DomainRatings';
+import { Stack } from '../Flow';
 import { Fact } from '../Panel';
-import { FidelityTag } from '../Tag';
+import { FidelityTag, Tag, Tags } from '../Tag';
 import { Text } from '../Text';
+
+function Answer({ question, answer, required }) {
+  if (answer) return <Fact label={question} text={answer} />;
+  return (
+    <Stack gap="xs">
+      <Text kind="small">{question}</Text>
+      <Tags>
+        {required ? (
+          <Tag tone="red" icon="alert-circle" text="Needs an answer" />
+        ) : (
+          <Tag tone="plain" text="Not answered" />
+        )}
+      </Tags>
+    </Stack>
+  );
+}
 
 /** Both parts of a walkthrough, submitted or still a draft. */
 export function WalkthroughAnswers({
@@ -24,17 +41,10 @@ export function WalkthroughAnswers({
       </Card>
       <Card title="Part B · Questions" aside={`Stage ${stage}`}>
         {partB.map(({ questionId, text, required, answer }) => (
-          <Fact
-            key={questionId}
-            label={text}
-            text={answer.trim() || (required ? 'Needs an answer' : 'Not answered')}
-          />
+          <Answer key={questionId} question={text} answer={answer.trim()} required={required} />
         ))}
         {focusStrategy && (
-          <Fact
-            label={`Focus: ${focusStrategy.title}`}
-            text={SIGHTING_LABELS[focusSeen] ?? 'Not answered'}
-          />
+          <Answer question={`Focus: ${focusStrategy.title}`} answer={SIGHTING_LABELS[focusSeen]} />
         )}
       </Card>
     </>

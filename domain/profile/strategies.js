@@ -72,6 +72,11 @@ function forGroup(find, skill, members, why) {
   );
 }
 
+function shareOf(count, total) {
+  if (count < total) return `${count} of the ${total} children`;
+  return { 1: 'the one child', 2: 'both children' }[total] ?? `all ${total} children`;
+}
+
 /** For the skill that is most often the lowest among the children who need improvement. */
 function forStrugglingChildren(find, struggling, skills) {
   const roomMean = (name) => skills.find((skill) => skill.name === name)?.value ?? Infinity;
@@ -85,10 +90,8 @@ function forStrugglingChildren(find, struggling, skills) {
   const members = struggling.filter(({ latestSkills }) =>
     needsImprovement(latestSkills.find(({ name }) => name === skill)?.value),
   );
-  const among =
-    struggling.length === 1 ? 'the one child' : `${count} of the ${struggling.length} children`;
   const why =
-    `${skill} is the lowest skill for ${among} with a brain score below ${NEEDS_IMPROVEMENT_BELOW}, ` +
+    `${skill} is the lowest skill for ${shareOf(count, struggling.length)} with a brain score below ${NEEDS_IMPROVEMENT_BELOW}, ` +
     `and ${members.length} ${isOrAre(members.length)} below ${NEEDS_IMPROVEMENT_BELOW} in it.`;
   return forGroup(find, skill, members, why);
 }

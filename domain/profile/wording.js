@@ -3,6 +3,7 @@ import moment from 'moment';
 import {
   directionOf,
   FEW_CHILDREN_BELOW,
+  isSlight,
   NEEDS_IMPROVEMENT_BELOW,
   showChangeBetween,
   showPointsBetween,
@@ -11,17 +12,19 @@ import {
 import { countedChildren, isOrAre } from '../text.js';
 import { scoresNeeded } from './comparison.js';
 
+function movement({ points, fromMean, toMean }) {
+  if (points === 0) return 'held steady';
+  if (showChangeBetween(fromMean, toMean) === '0') return 'barely moved';
+  return `${directionOf(points)}${isSlight(points) ? ' slightly' : ''}`;
+}
+
 function trendSentence({ growthState, growth, compared }) {
   if (growthState === 'baseline') return `Baseline recorded in ${compared.to.name}.`;
   if (growthState === 'unmatched') return 'Growth can’t be measured for these periods.';
-  const direction = directionOf(growth.points);
-  const moved =
-    showChangeBetween(growth.fromMean, growth.toMean) === '0' ? 'barely moved' : direction;
-  const verb = direction === 'held' ? 'held steady' : moved;
   const span = compared.chosen
     ? `from ${growth.from.name} to ${growth.to.name}`
     : `since ${growth.from.name}`;
-  return `Brain scores ${verb} ${span}.`;
+  return `Brain scores ${movement(growth)} ${span}.`;
 }
 
 function belowClause({ needsImprovement, scoredCount, children }) {
@@ -65,7 +68,7 @@ export function growthOutlook({ growthState, compared, line, children, today }) 
     return `No child on the roster has both a ${compared.from.name} and a ${compared.to.name} score from this room.`;
   }
   if (growthState === 'unassessed') {
-    return 'The first validated results set the baseline, and growth appears one period later.';
+    return 'Your school office imports results. The first validated ones set the baseline, and growth appears one period later.';
   }
   const later = line.slice(line.findIndex(({ id }) => id === compared.to.id) + 1);
   const next = later.filter(({ start }) => start <= today).pop() ?? later[0];
@@ -84,6 +87,12 @@ export const NO_GROWTH_TITLES = {
   unmatched: 'No growth figure',
   noChildren: 'No growth figure',
 };
+
+export const NO_SKILLS =
+  'A bar for each skill appears with the first validated results that score skills.';
+
+export const NO_STRATEGIES =
+  'Strategies are chosen from this room’s skill scores and walkthroughs. There is nothing to go on yet.';
 
 /** The growth line's points. `gap` says why one has no score, and `note` that it lacks some of the children. */
 export const growthPoints = ({ line, growth, children, today }) =>

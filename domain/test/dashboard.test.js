@@ -25,6 +25,7 @@ testCases(
     [{ brainScore: NONE, growthPoints: null }, []],
     [{ walkedOn: addDays(TODAY, -31) }, ['No walkthrough in 31 days']],
     [{ walkedOn: null }, ['No walkthrough yet']],
+    [{ walkedOn: null, growthState: 'noChildren' }, []],
     [{ focusReviewOn: TODAY }, ['Focus review due']],
   ],
 );

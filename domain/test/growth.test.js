@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { growthTone } from '../palette.js';
 import { growthHeadline, growthOutlook } from '../profile/wording.js';
 import { assertLike, testCases } from './support/checks.js';
 import { child, profileOf } from './support/rooms.js';
@@ -26,6 +27,12 @@ test('growth is that of the matched mean, not a mean of children’s percentages
 test('a change too small to show is not called a rise', () => {
   const { summary } = profileOf([child('Ann', { Fall: 60, Winter: 60.04 })]);
   assert.match(summary, /^Brain scores barely moved since Fall\./);
+});
+
+test('a rise of under a point is called slight, and is not green', () => {
+  const { summary } = profileOf([child('Ann', { Fall: 60, Winter: 60.5 })]);
+  assert.match(summary, /^Brain scores rose slightly since Fall\./);
+  assert.deepEqual([-0.1, 0, 0.9, 1].map(growthTone), ['red', 'purple', 'purple', 'green']);
 });
 
 test('a baseline mean of 0 gives points only', () => {

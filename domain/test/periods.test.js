@@ -1,8 +1,23 @@
-import { acceptsResultOn, currentPeriod, extensionProblems, periodState } from '../periods.js';
+import {
+  acceptsResultOn,
+  byRelevance,
+  currentPeriod,
+  extensionProblems,
+  periodState,
+} from '../periods.js';
 import { testCases } from './support/checks.js';
 import { PERIODS } from './support/rooms.js';
 
 const [, WINTER] = PERIODS;
+
+testCases(
+  'the current period is listed first, and those to come last',
+  (today) => byRelevance(PERIODS, today).map(({ name }) => name),
+  [
+    ['2026-08-01', ['Fall', 'Winter', 'Spring']],
+    [WINTER.start, ['Winter', 'Fall', 'Spring']],
+  ],
+);
 
 testCases('a period closes after its last day, unless it is reopened', periodState, [
   [WINTER, '2026-12-18', 'open'],

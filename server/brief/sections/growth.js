@@ -1,5 +1,5 @@
-import { directionOf, isGiven, showScore } from '@transom/domain/figures';
-import { DIRECTION_TONE } from '@transom/domain/palette';
+import { isGiven, showScore } from '@transom/domain/figures';
+import { DIRECTION_TONE, growthTone } from '@transom/domain/palette';
 import {
   growthHeadline,
   growthOutlook,
@@ -63,7 +63,7 @@ export function growthCard(brief) {
     pill(`${growth[direction]} ${direction}`, TONE[tone]),
   );
   return card('Growth', `${growth.from.name} to ${growth.to.name}`, [
-    headline(growthHeadline(growth), TONE[DIRECTION_TONE[directionOf(growth.points)]]),
+    headline(growthHeadline(growth), TONE[growthTone(growth.points)]),
     chart,
     pills(moves),
   ]);

@@ -6,6 +6,7 @@ import {
   showChange,
   showScore,
 } from '@transom/domain/figures';
+import { NO_SKILLS } from '@transom/domain/profile/wording';
 import { drawing } from '../page/blocks.js';
 import { COLOR, TONE, TYPE } from '../page/look.js';
 import { card, moreInApp } from '../page/parts.js';
@@ -61,11 +62,7 @@ const bars = (skills) => (sheet, width) => {
 
 export function skillsCard({ skillScores, compared: { from, to } }) {
   const title = 'Skill development';
-  if (skillScores.length === 0) {
-    const outlook =
-      'A bar for each skill appears with the first validated results that score skills.';
-    return card(title, null, [text(outlook, TYPE.quiet)]);
-  }
+  if (skillScores.length === 0) return card(title, null, [text(NO_SKILLS, TYPE.quiet)]);
   return card(title, `${to.name} mean${from ? `, change since ${from.name}` : ''}`, [
     bars(skillScores.slice(0, MOST_SKILLS)),
     moreInApp(skillScores.length - MOST_SKILLS),

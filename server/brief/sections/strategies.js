@@ -1,4 +1,5 @@
 import { STRATEGY_KIND_LABELS } from '@transom/domain/profile/strategies';
+import { NO_STRATEGIES } from '@transom/domain/profile/wording';
 import { listed } from '@transom/domain/text';
 import { columns, panel } from '../page/blocks.js';
 import { COLOR, TYPE } from '../page/look.js';
@@ -8,8 +9,6 @@ import { childName } from './childName.js';
 import { marked, strategyPanel } from './strategy.js';
 
 const ALWAYS_NAMED = 6;
-const NOTHING_YET =
-  'Strategies are chosen from this room’s skill scores and walkthroughs. There is nothing to go on yet.';
 
 const strip = (kind, block) =>
   panel(
@@ -34,7 +33,7 @@ export function strategiesCard({ strategies, needsImprovement, names }) {
   const grouped = strategies.flatMap(({ studentIds }) => studentIds);
   const group = needsImprovement.filter(({ id }) => names && grouped.includes(id));
   return card('Recommended strategies', null, [
-    strategies.length === 0 && text(NOTHING_YET, TYPE.quiet),
+    strategies.length === 0 && text(NO_STRATEGIES, TYPE.quiet),
     own.length > 0 && strip('school', list(own.map(({ title }) => marked('•', title)))),
     fromLibrary.length > 0 && columns(fromLibrary.map(strategyPanel)),
     group.length > 0 &&

@@ -1,0 +1,30 @@
+import { expect, test } from './support/fixtures.js';
+
+test('a reload keeps a room’s tab and the Behavior list', async ({ page, phone, school }) => {
+  await phone.open(`/classrooms/${school.rooms.Maple}`, school.principal);
+  await phone.tab('Observations');
+  await expect(page).toHaveURL(/tab=Observations/);
+  await page.reload();
+  await expect(phone.heading('No observations yet')).toBeVisible();
+
+  await phone.open('/behavior');
+  await phone.choose('Incidents');
+  await expect(page).toHaveURL(/list=Incidents/);
+  await page.reload();
+  await expect(phone.heading('No incidents')).toBeVisible();
+});
+
+test('the browser’s Back stays in the app after a tap on the side rail', async ({
+  page,
+  phone,
+  school,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await phone.open('/', school.principal);
+  await phone.tap(/^Maple/);
+  await phone.tap(/^Mateo Ruiz/, phone.group('Below 50'));
+  await phone.tab('Behavior');
+  await expect(page).toHaveURL(/\/behavior$/);
+  await page.goBack();
+  await expect(phone.heading('Dashboard')).toBeVisible();
+});
