@@ -26,7 +26,7 @@ export const thisYearsRooms = (viewer) =>
 /** This year's rooms with the ids of today's children. */
 export const readRosterIds = (db, viewer) =>
   db.rows(sql`
-    SELECT c.id, c.name, to_json(ARRAY(
+    SELECT c.id, c.name, c.program_model, to_json(ARRAY(
       SELECT student_id FROM enrollments
       WHERE classroom_id = c.id AND during @> ${viewer.rosterDay}::date)) AS student_ids
     FROM ${thisYearsRooms(viewer)} ORDER BY c.name`);

@@ -6,12 +6,17 @@ import { periodsJson } from '../periods/queries.js';
 const readRosters = (db, viewer) =>
   db.row(sql`
     SELECT ${periodsJson(viewer)} AS periods, ${jsonRows(sql`
-      SELECT c.id, c.name, ${rosterJson(viewer, HEADLINE_SCORES)} AS children
+      SELECT c.id, c.program_model AS "programModel", ${rosterJson(viewer, HEADLINE_SCORES)} AS children
       FROM ${thisYearsRooms(viewer)}`)} AS rooms`);
 
 async function workOut(db, viewer) {
   const { periods, rooms } = await readRosters(db, viewer);
-  return new Map(rooms.map((room) => [room.id, roomFigures(room.children, periods)]));
+  return new Map(
+    rooms.map(({ id, programModel, children }) => [
+      id,
+      { programModel, ...roomFigures(children, periods) },
+    ]),
+  );
 }
 
 /**

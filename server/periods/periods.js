@@ -1,3 +1,4 @@
+import { PROGRAM_MODELS } from '@transom/domain/classrooms';
 import { sum } from '@transom/domain/figures';
 import {
   ASSESSMENT_STATUSES,
@@ -13,6 +14,14 @@ import { conflict, found, refuseProblems } from '../http/refusals.js';
 import { recordChange } from '../records/changes.js';
 import { periodsJson } from './queries.js';
 
+const countsIn = (rooms, { id }) =>
+  Object.fromEntries(
+    ASSESSMENT_STATUSES.map((status) => [
+      status,
+      sum(rooms.map((room) => room.statusesByPeriod[id]?.[status] ?? 0)),
+    ]),
+  );
+
 /** Periods with their state, and how many of today's children stand where in each. */
 export async function readPeriods({ db, figuresFor }, viewer, filters) {
   const [{ periods }, figures] = await Promise.all([
@@ -20,7 +29,7 @@ export async function readPeriods({ db, figuresFor }, viewer, filters) {
     figuresFor(viewer),
   ]);
   const rooms = [...figures.values()];
-  const count = (id, status) => sum(rooms.map((room) => room.statusesByPeriod[id]?.[status] ?? 0));
+  const roomsOf = (program) => rooms.filter(({ programModel }) => programModel === program);
   return periods.map((period) => ({
     id: period.id,
     environmentId: viewer.environmentId,
@@ -28,8 +37,9 @@ export async function readPeriods({ db, figuresFor }, viewer, filters) {
     start: period.start,
     end: period.end,
     state: periodState(period, viewer.today),
-    counts: Object.fromEntries(
-      ASSESSMENT_STATUSES.map((status) => [status, count(period.id, status)]),
+    counts: countsIn(rooms, period),
+    countsByProgram: Object.fromEntries(
+      PROGRAM_MODELS.map((program) => [program, countsIn(roomsOf(program), period)]),
     ),
   }));
 }
@@ -59,9 +69,8 @@ export async function readPeriodRooms(db, viewer, period) {
   ]);
   return rooms
     .sort((a, b) => compareText(a.name, b.name))
-    .map(({ id, name, children }) => ({
-      id,
-      name,
+    .map(({ children, ...room }) => ({
+      ...room,
       children: children.sort(byChildName).map((child) => ({
         id: child.id,
         displayName: child.displayName,

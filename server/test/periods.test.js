@@ -26,7 +26,7 @@ test('a period counts each of today’s children once, and names them by room', 
   assertLike(await itemsOf(principal, '/periods'), [
     { name: 'Fall', state: 'closed' },
     { name: 'Winter', state: 'open', counts },
-    { name: 'Spring', counts: { notAssessed: 26 } },
+    { name: 'Spring', counts: { notAssessed: 26 }, countsByProgram: { NM: { notAssessed: 19 } } },
   ]);
   const children = pluck((await principal.get(pathOf('Winter'))).rooms, 'children').flat();
   const named = (wanted) =>
