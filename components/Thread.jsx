@@ -69,8 +69,10 @@ export function Thread({ kind, parentType, parentId, messages: stored = [], read
   const words = WORDS[kind];
   const label = messages.length ? words.label : words.first;
 
-  const send = (body) =>
-    queue({ body, parentId, shown: { authorName: name, at: new Date().toISOString() } }, { draft });
+  function send(values) {
+    const body = { ...values, at: new Date().toISOString() };
+    return queue({ body, parentId, shown: { authorName: name } }, { draft });
+  }
   async function takeBack({ text, unsent }) {
     await draft.change((values) => ({ text: `${values.text}\n${text}`.trim() }));
     await outbox.discard(unsent);

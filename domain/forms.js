@@ -47,6 +47,9 @@ export const observationProblems = ({ request, attachmentIds }) =>
 export const messageProblems = ({ text }) =>
   problemsAmong({ text: needed(text, LIMITS.paragraph, 'The text', 'Write something first.') });
 
+/** The questions of a Part B that holds their wording beside its answers. */
+export const questionsIn = (partB) => partB.map((asked) => ({ ...asked, id: asked.questionId }));
+
 /** Keyed by domain name and by question id, in the order in which they are asked. */
 export function walkthroughProblems({ partA, partB }, questions) {
   const ratings = ratingsOf(partA).map((rating, index) => [

@@ -5,7 +5,7 @@ import { found, refuseProblems } from '../http/refusals.js';
 import { id } from '../http/schemas.js';
 import { notify } from '../notifications/notify.js';
 import { nameOf } from '../records/reads.js';
-import { createOnce } from '../records/writes.js';
+import { createOnce, writtenAt } from '../records/writes.js';
 
 const aboutRoom = (classroomId) => sql`AND m.parent_id IN (
   SELECT id FROM walkthroughs WHERE classroom_id = ${classroomId}
@@ -44,7 +44,7 @@ export const addComment = (db, viewer, comment) =>
     const { parentType, parentId, text } = comment;
     const { roomName, participants } = found(await readThread(tx, viewer, comment), parentType);
     refuseProblems(messageProblems(comment));
-    await insert({ [`${parentType}_id`]: parentId, text });
+    await insert({ [`${parentType}_id`]: parentId, text, at: writtenAt(comment.at) });
     await notify(tx, viewer, {
       to: { uids: participants },
       kind: 'comment',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, text } from '../http/schemas.js';
+import { id, instant, text } from '../http/schemas.js';
 import { readRoutes, writeRoutes } from '../records/routes.js';
 import { createBody } from '../records/writes.js';
 import { addComment, COMMENTS } from './comments.js';
@@ -8,6 +8,7 @@ const newComment = createBody({
   parentType: z.enum(['walkthrough', 'observation']),
   parentId: id,
   text,
+  at: instant.optional(),
 });
 
 export async function commentRoutes(app) {

@@ -9,7 +9,13 @@ import { NOTES } from '../notes/collection.js';
 import { attachmentIds, setPhotos } from '../photos/attachments.js';
 import { recordChange } from '../records/changes.js';
 import { embedded, nameOf, readRecord } from '../records/reads.js';
-import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
+import {
+  applyEdit,
+  createOnce,
+  requireUnchanged,
+  withLockedRecord,
+  writtenAt,
+} from '../records/writes.js';
 
 const RESPONSES = {
   table: 'observation_responses',
@@ -51,7 +57,7 @@ export const startObservation = (db, viewer, observation) =>
     await insert({
       classroom_id: observation.classroomId,
       request: observation.request,
-      at: sql`least(${observation.at ?? null}::timestamptz, now())`,
+      at: writtenAt(observation.at),
     });
     await setPhotos(tx, viewer, 'observation_id', id, observation.attachmentIds ?? []);
     await recordChange(tx, viewer, `/observations/${id}`, { action: 'created' });
@@ -61,7 +67,11 @@ export async function respondToObservation(db, viewer, observationId, response) 
   await requireLinks(db, viewer, { observationId });
   await createOnce(db, viewer, RESPONSES, response, (tx, insert) => {
     refuseProblems(messageProblems(response));
-    return insert({ observation_id: observationId, text: response.text });
+    return insert({
+      observation_id: observationId,
+      text: response.text,
+      at: writtenAt(response.at),
+    });
   });
   return readRecord(db, viewer, OBSERVATIONS, observationId);
 }

@@ -20,7 +20,7 @@ const edit = editBody({
   attachmentIds: ids,
   addAttachmentIds: ids,
 });
-const response = createBody({ text });
+const response = createBody({ text, at: instant.optional() });
 
 export async function observationRoutes(app) {
   readRoutes(app, OBSERVATIONS);

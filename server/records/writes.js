@@ -13,6 +13,9 @@ export const createBody = (fields) => z.object({ id: idSchema.optional(), ...fie
 /** The body of an edit: any of the fields, and the version that the editor started from. */
 export const editBody = (fields) => z.object({ version: z.int32(), ...fields }).partial();
 
+/** When something was written, by its author's clock. A fast clock must not keep it the latest for days. */
+export const writtenAt = (claimed = null) => sql`least(${claimed}::timestamptz, now())`;
+
 /** Refuses another value for a field that this write can't set. `reasons` has a message by field. */
 export function requireUnchanged(record, given, reasons) {
   for (const [field, reason] of Object.entries(reasons)) {

@@ -22,6 +22,20 @@ test('the classroom’s list shows each request with its responses, stored once'
   ]);
 });
 
+test('a response or comment keeps the time it was written, unless that is still to come', async () => {
+  const { id: parentId, path } = await add(school, 'observations');
+  const morning = '2026-10-05T14:05:00.000Z';
+  for (const at of ['2199-01-01T00:00:00Z', morning]) {
+    await principal.post(`${path}/responses`, { text: 'Seen', at });
+    await coach.post('/comments', { parentType: 'observation', parentId, text: 'Noted', at });
+  }
+  const { responses, comments } = await coach.get(path);
+  for (const [first, second] of [responses, comments]) {
+    assert.equal(first.at, morning);
+    assert.ok(second.at < '2199');
+  }
+});
+
 test('an observation shows only the notes that the reader may read', async () => {
   const { id: observationId, path } = await add(school, 'observations');
   await add(school, 'notes', { observationId, title: 'Mine' });

@@ -1,5 +1,5 @@
 import { partAOf, rateFidelity, ratingsOf } from '@transom/domain/fidelity';
-import { walkthroughProblems } from '@transom/domain/forms';
+import { questionsIn, walkthroughProblems } from '@transom/domain/forms';
 import { z } from 'zod';
 import { requireAuthor } from '../access/records.js';
 import { currentStage } from '../classrooms/queries.js';
@@ -11,7 +11,13 @@ import { id as idSchema } from '../http/schemas.js';
 import { isSchoolQuestionId, readQuestionSets, setForStage } from '../library/questions.js';
 import { recordChange } from '../records/changes.js';
 import { embedded, nameOf } from '../records/reads.js';
-import { applyEdit, createOnce, requireUnchanged, withLockedRecord } from '../records/writes.js';
+import {
+  applyEdit,
+  createOnce,
+  requireUnchanged,
+  withLockedRecord,
+  writtenAt,
+} from '../records/writes.js';
 
 const wholeColumns = (viewer) => sql`,
   (SELECT strategy FROM focuses WHERE id = w.focus_id) AS "focusStrategy",
@@ -61,13 +67,7 @@ function withAnswers(questions, answers) {
 async function questionsAsked(tx, viewer, { classroomId, partB, stage }) {
   const bringsWording = ({ questionId, text }) => text && isSchoolQuestionId(questionId);
   if (stage && partB.length > 0 && partB.every(bringsWording)) {
-    return partB.map((asked) => ({
-      required: false,
-      choices: [],
-      ...asked,
-      id: asked.questionId,
-      stage,
-    }));
+    return questionsIn(partB).map((asked) => ({ required: false, choices: [], ...asked, stage }));
   }
   const sets = await readQuestionSets(tx, viewer);
   const answered = sets.find((set) => set.some(({ id }) => id === partB[0]?.questionId));
@@ -90,8 +90,7 @@ export const submitWalkthrough = (db, viewer, walkthrough) =>
       part_b: JSON.stringify(withAnswers(questions, partB)),
       focus_id: focusId,
       focus_seen: focusId && focusSeen,
-      // A phone with a fast clock must not make its walkthrough the latest for days to come.
-      observed_at: sql`least(${observedAt ?? null}::timestamptz, now())`,
+      observed_at: writtenAt(observedAt),
     });
     await recordChange(tx, viewer, `/walkthroughs/${id}`, { action: 'created' });
   });
@@ -100,7 +99,7 @@ export const correctWalkthrough = (db, viewer, id, edit) =>
   withLockedRecord(db, viewer, WALKTHROUGHS, id, (tx, stored) => {
     requireAuthor(viewer, stored.authorUid, 'walkthrough');
     requireUnchanged(stored, edit, { classroomId: 'A walkthrough’s classroom can’t be changed.' });
-    const questions = stored.partB.map((asked) => ({ ...asked, id: asked.questionId }));
+    const questions = questionsIn(stored.partB);
     const { partA, partB, focusSeen } = { ...stored, ...edit };
     const tidied = {
       version: edit.version,
