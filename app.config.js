@@ -7,6 +7,8 @@ export default ({ config }) => ({
   slug: 'transom',
   scheme: 'transom',
   platforms: ['ios', 'android', 'web'],
+  // Sideways, a phone's keyboard leaves a form no room.
+  orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
