@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { hintEagerCompile } from './compileHint.js';
 import { precompress } from './precompress.js';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -35,5 +36,7 @@ export async function exportApp({ project = '.', platform, output, ...options })
   );
   const [status] = await once(expo, 'exit');
   if (status !== 0) throw new Error(`The ${platform} export failed.`);
-  if (platform === 'web') await precompress(join(ROOT, project, output));
+  if (platform !== 'web') return;
+  await hintEagerCompile(join(ROOT, project, output));
+  await precompress(join(ROOT, project, output));
 }
