@@ -50,11 +50,11 @@ export function Button({ title, icon, kind = 'primary', grows, label, ...action 
 }
 
 /** `snug` keeps the full target but takes only its text's height, for a card's title line. */
-export function TextButton({ title, icon, kind = 'outline', snug, label, ...action }) {
+export function TextButton({ title, icon, kind = 'outline', snug, ...action }) {
   const { offline, press } = usePress(action);
   const ink = INK[offline ? 'offline' : kind];
   return (
-    <Tap {...press} label={label} style={[styles.textButton, snug && styles.snug]}>
+    <Tap {...press} style={[styles.textButton, snug && styles.snug]}>
       <Text kind="label" color={ink}>
         {title}
       </Text>

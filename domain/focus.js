@@ -33,13 +33,16 @@ export function figureAfter({ strategy, baseline }, profile) {
 export const showFocusFigure = ({ kind }, { value }) =>
   kind === 'practice' ? `${value} of ${TOP_RATING}` : showScore(value);
 
+export const focusMeasure = ({ kind, topic }) =>
+  `The ${topic} ${kind === 'practice' ? 'rating' : 'mean'}`;
+
 /** A focus's figures in one sentence. `showDay` writes the date of a walkthrough. */
 export function describeBeforeAndAfter({ strategy, baseline, after }, showDay) {
   const shown = (figure) =>
     `${showFocusFigure(strategy, figure)} (${figure.period ?? showDay(figure.date)})`;
   return after
-    ? `${strategy.topic} was ${shown(baseline)} before and ${shown(after)} after.`
-    : `${strategy.topic} started at ${shown(baseline)}.`;
+    ? `${focusMeasure(strategy)} was ${shown(baseline)} before and ${shown(after)} after.`
+    : `${focusMeasure(strategy)} started at ${shown(baseline)}.`;
 }
 
 /** How often walkthroughs found the focus in use. */

@@ -23,6 +23,10 @@ export const byRelevance = (periods, today) => [
   ...periods.filter(({ start }) => start > today),
 ];
 
+/** The form's own guard: an end date can't be moved back, so a slip in the year would stand for good. */
+export const mistypedYear = (from, end) =>
+  moment(end).diff(from, 'days') > 366 ? 'That is more than a year away. Check the year.' : null;
+
 export function extensionProblems(period, end, today) {
   if (moment(end).isBefore(today)) return { end: 'The new end date can’t be in the past.' };
   if (moment(end).isAfter(period.end)) return null;

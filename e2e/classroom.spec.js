@@ -133,7 +133,7 @@ test('a focus is set, looked for on a walkthrough, and shown before and after', 
   await phone.tap('Make this the focus');
   await phone.tap('Set the focus');
   await expect(phone.card('Focus')).toContainText(
-    /Say it, show it, do it.*Memory started at 38\.2/,
+    /Say it, show it, do it.*The Memory mean started at 38\.2/,
   );
 
   await phone.tap('Start walkthrough');

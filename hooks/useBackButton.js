@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Makes Android's back button run `onBack`, on a screen where it would otherwise leave the app. */
+/** Makes Android's back button run `onBack`, while there is one, and leave the screen open. */
 export function useBackButton(onBack) {
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !onBack) return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;

@@ -67,7 +67,7 @@ export function useIncidentForm({ id, studentId }) {
     };
     return queue({ body, shown }, { draft, done: id ? 'Correction saved.' : 'Incident recorded.' });
   }
-  return { original, draft, picker, save };
+  return { original, draft, picker, save, childName: original.data?.studentName ?? picker.shown };
 }
 
 export function useRequestForm({ studentId = null }, onSent) {

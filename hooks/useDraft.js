@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
@@ -37,6 +37,7 @@ export function useDraft(name, initial, check) {
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const [unsaved, setUnsaved] = useState(false);
+  const arriving = useRef(new Set());
   const values = { ...initial, ...saved };
   const problems = (tried && check(values)) || {};
 
@@ -54,22 +55,34 @@ export function useDraft(name, initial, check) {
     setUnsaved(failed);
   }
 
-  function discard() {
+  async function discard() {
     setTried(false);
+    if (arriving.current.size) await Promise.all(arriving.current);
     return drafts.remove(key);
   }
 
   /** Runs `save(values)`, which says whether it worked, or else `onProblem(firstWrongField)`. */
   async function submit(save, { onSaved, onProblem } = {}) {
-    const found = check(values);
-    setTried(true);
-    if (found) return onProblem?.(Object.keys(found)[0]);
     setBusy(true);
+    const allArrived = (await Promise.all(arriving.current)).every(Boolean);
+    const latest = { ...initial, ...drafts.get(key)?.values };
+    const found = check(latest);
+    setTried(true);
+    if (found) onProblem?.(Object.keys(found)[0]);
+    const stored = allArrived && !found && (await save(latest));
     // A form on its way out stays busy, so a second tap saves nothing more.
-    return (await save(values)) && onSaved ? onSaved(values) : setBusy(false);
+    return stored && onSaved ? onSaved(latest) : setBusy(false);
+  }
+
+  /** Holds up saving and discarding until `work`, which changes the draft, says whether it succeeded. */
+  function waitFor(work) {
+    arriving.current.add(work);
+    work.finally(() => arriving.current.delete(work));
   }
 
   return {
+    name,
+    waitFor,
     values,
     problems,
     changed: Boolean(saved),

@@ -67,13 +67,18 @@ export function useListWithUnsent(kind, path, belongs, options) {
   return { ...read, data: read.data || items.length ? items : undefined };
 }
 
+// Offline, these open from a list's copy. The others' lists leave out their comments.
+const LISTED_WHOLE = ['note', 'incident'];
+
 /** One record with its unsent changes, or none where there is no `id`. `stored` is the server's own copy. */
 export function useRecordWithUnsent(kind, routes, id) {
+  const { cache } = useServices();
   const queue = useQueue(kind);
   const unsent = useUnsent(kind).find((record) => record.id === id);
   const onServer = !unsent?.isNew || unsent.unsent.stored;
   const read = useRead(routes.one(id), { enabled: Boolean(id && onServer) });
-  const stored = read.data;
+  const fromList = read.error?.status === 0 && LISTED_WHOLE.includes(kind);
+  const stored = read.data ?? (fromList ? cache.listed(routes.list(), id) : undefined);
   const conflicted = Boolean(stored && unsent && isConflict(unsent.unsent));
   const data = unsent ? withUnsent(stored, unsent) : stored;
 

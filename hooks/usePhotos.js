@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { LIMITS } from '@transom/domain/limits';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
-import { PermissionDenied } from '@/services/photos';
+import { PermissionDenied } from '@/services/photoPicker';
 
 /** A photo's local address, at the "thumbnail" or "full" size. */
 export function usePhoto(id, size) {
@@ -18,19 +18,24 @@ export function usePhoto(id, size) {
   return { uri: data, missing: isError };
 }
 
-/** Picks photos for a record that has `count` already. `denied` names a source whose permission was refused. */
-export function usePhotoPicker(count, onKept) {
+/** Picks photos for an `owner` that has `count` already. `denied` names a source whose permission was refused. */
+export function usePhotoPicker({ owner, count, onKept }) {
   const { photos } = useServices();
+  const { scope } = useViewer();
   const [state, setState] = useState({});
+  const target = { owner: `${scope}/${owner}`, most: LIMITS.photosPerRecord - count, onKept };
 
+  const resume = useEffectEvent(() => photos.resume(target));
+  useEffect(() => void resume().catch(({ message }) => setState({ problem: message })), []);
+
+  /** Says whether every chosen photo was kept. */
   async function pick(source) {
     setState({ busy: source });
-    const failure = await photos
-      .pick(source, LIMITS.photosPerRecord - count, onKept)
-      .catch((error) => error);
+    const failure = await photos.pick(source, target).catch((error) => error);
     setState(
       failure instanceof PermissionDenied ? { denied: source } : { problem: failure?.message },
     );
+    return !failure;
   }
   return { ...state, pick };
 }

@@ -10,7 +10,6 @@ import { useSession } from './useSession';
 export function useTappedPush() {
   const { push, cache, session } = useServices();
   const signedIn = useSession();
-  const online = useOnline();
   const [tapped, setTapped] = useState(null);
   const wanted = tapped?.environmentId;
   const elsewhere =
@@ -27,8 +26,12 @@ export function useTappedPush() {
     [push, cache],
   );
   useEffect(() => {
-    if (elsewhere && online) session.chooseEnvironment(wanted);
-  }, [elsewhere, online, session, wanted]);
+    if (!elsewhere) return;
+    session.switchTo(wanted).catch(() => {
+      toast.problem('That is from another school, and switching needs a connection.');
+      setTapped(null);
+    });
+  }, [elsewhere, session, wanted]);
 
   return { tapped: elsewhere ? null : tapped, forget: () => setTapped(null) };
 }

@@ -11,11 +11,17 @@ const asRead = (query, data) => ({
   refresh: query.refetch,
 });
 
+/** A screen out of sight keeps its data, and reads nothing. */
+const useWhileShown = ({ enabled = true, ...options } = {}) => ({
+  ...options,
+  enabled: useIsFocused() && enabled,
+});
+
 /** One answer from the server: the saved copy at once, read again whenever its screen is shown. */
 export function useRead(path, options) {
   const { cache } = useServices();
   const { scope } = useViewer();
-  const query = useQuery({ ...cache.query(scope, path), subscribed: useIsFocused(), ...options });
+  const query = useQuery({ ...cache.query(scope, path), ...useWhileShown(options) });
   return asRead(query, query.data);
 }
 
@@ -25,8 +31,7 @@ export function usePagedRead(path, options) {
   const { scope } = useViewer();
   const query = useInfiniteQuery({
     ...cache.pagedQuery(scope, path),
-    subscribed: useIsFocused(),
-    ...options,
+    ...useWhileShown(options),
   });
   const items = query.data?.pages.flatMap((page) => page.items);
   return {

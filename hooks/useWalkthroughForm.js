@@ -1,5 +1,5 @@
 import { partAOf, ratingsOf } from '@transom/domain/fidelity';
-import { walkthroughProblems } from '@transom/domain/forms';
+import { questionsIn, walkthroughProblems } from '@transom/domain/forms';
 import { ROUTES } from '@/config/routes';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useClassroom } from './useClassroom';
@@ -8,11 +8,7 @@ import { useQueue, useRecordWithUnsent } from './useOutbox';
 import { useRead } from './useRead';
 
 // Part B holds each question beside its answer, so a draft keeps the questions it began with.
-const check = (walkthrough) =>
-  walkthroughProblems(
-    walkthrough,
-    walkthrough.partB.map((asked) => ({ ...asked, id: asked.questionId })),
-  );
+const check = (walkthrough) => walkthroughProblems(walkthrough, questionsIn(walkthrough.partB));
 
 function blankWalkthrough(room, questions, focus) {
   const asked = questions?.filter(({ stage }) => stage === room?.journeyStage) ?? [];
@@ -62,10 +58,11 @@ export function useWalkthroughForm({ id, classroomId }) {
     );
   }
   return {
-    original,
     draft,
     save,
     waitingFor: awaited,
+    sourceOf: ({ questionId }) =>
+      questions.data?.items.find((one) => one.id === questionId)?.source,
     rate,
     answer: (questionId, answer) =>
       draft.change(({ partB }) => ({

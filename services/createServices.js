@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { API_URL } from '@/config/server';
+import { readAfterSending } from './afterSending';
 import { createRequest } from './api';
 import { createConnection } from './connection';
 import { createMinimumVersion } from './minimumVersion';
@@ -41,14 +42,14 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
       ]),
   });
   const cache = createReadCache({ storage, version, call, currentScope: session.scope });
-  const photos = createPhotos(call);
+  const photos = createPhotos({ call, storage });
   const minimumVersion = createMinimumVersion({ storage, request });
   const drafts = createSavedRecords(storage, 'transom.draft.', isDraft);
   const outbox = createOutbox({
     storage,
     currentUid: () => session.current()?.profile.uid,
     send: createSender({ request, currentSession: session.current, unsentPhotos: photos.unsent }),
-    onSettled: cache.refresh,
+    onSettled: (sent) => readAfterSending({ cache, session }, sent),
   });
 
   // Drafts first: a photo moves from a draft to the outbox, never back.

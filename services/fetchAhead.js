@@ -3,8 +3,9 @@ import { ROUTES } from '@/config/routes';
 
 // About as many profiles as the cache holds beside everything else.
 const MOST_ROOMS = 50;
+const MOST_CASES = 30;
 const FRESH_FOR_MS = 15 * 60 * 1000;
-const LISTS = [ROUTES.notes.list(), ROUTES.pendingRequests, ROUTES.consultations.list()];
+const LISTS = [ROUTES.pendingRequests, ROUTES.consultations.list(), ROUTES.notes.list()];
 
 /** Reads, one at a time, what a principal needs in a room with no signal. */
 export async function fetchAhead({ cache, connection, session }, rooms) {
@@ -15,12 +16,18 @@ export async function fetchAhead({ cache, connection, session }, rooms) {
     .map(({ id }) => ROUTES.classrooms.one(id, 'profile'));
   const lasting = { staleTime: FRESH_FOR_MS, gcTime: FRESH_FOR_MS };
 
-  await Promise.all(
-    LISTS.map((path) =>
-      cache.client.prefetchInfiniteQuery({ ...cache.pagedQuery(scope, path), ...lasting }),
-    ),
-  );
-  for (const path of [ROUTES.questions, ROUTES.directory, ...profiles]) {
+  const firstPageOf = (path) =>
+    cache.client.fetchInfiniteQuery({ ...cache.pagedQuery(scope, path), ...lasting }).then(
+      ({ pages }) => pages[0].items,
+      () => [],
+    );
+  const [requests, consultations] = await Promise.all(LISTS.map(firstPageOf));
+  const openCases = [
+    ...requests.map(({ id }) => ROUTES.requests.one(id)),
+    ...consultations.map(({ studentId }) => ROUTES.students.one(studentId, 'profile')),
+  ].slice(0, MOST_CASES);
+
+  for (const path of [ROUTES.questions, ROUTES.directory, ...profiles, ...openCases]) {
     if (!connection.isOnline() || session.scope() !== scope) return;
     await cache.client.prefetchQuery({ ...cache.query(scope, path), ...lasting });
   }

@@ -2,6 +2,8 @@ import { takingTurns } from './inTurn';
 import { createSavedRecords } from './savedRecords';
 import { isQueuedItem } from './storedShapes';
 
+const MOST_CRASHES = 3;
+
 /** Trying again can't help with these. Anything else is the network's or the server's bad moment. */
 const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
@@ -97,11 +99,20 @@ export function createOutbox({ storage, currentUid, send, onSettled }) {
   const mark = (key, marked) =>
     inTurn(() => saved.get(key) && saved.put(key, marked(saved.get(key))).catch(() => {}));
 
+  const crashesOn = {};
+
+  /** An item that the server crashes on again and again must not hold up the rest for good. */
+  function keepsBreaking({ key }, { status }) {
+    if (status !== 500) return false;
+    crashesOn[key] = (crashesOn[key] ?? 0) + 1;
+    return crashesOn[key] >= MOST_CRASHES;
+  }
+
   async function deliver(item) {
     try {
       if (!item.stored) await send(item);
     } catch (failure) {
-      if (!isRefusal(failure)) throw failure;
+      if (!isRefusal(failure) && !keepsBreaking(item, failure)) throw failure;
       const refusal = { code: failure.code, message: failure.message };
       await mark(item.key, (queued) => ({ ...queued, refusal }));
       return onSettled();
@@ -109,7 +120,7 @@ export function createOutbox({ storage, currentUid, send, onSettled }) {
     if (item.amends) return mark(item.key, amendmentOf);
     await mark(item.key, (queued) => ({ ...queued, stored: true }));
     // Screens are read again before the item leaves them, so nothing blinks out of sight.
-    await onSettled();
+    await onSettled(item);
     return inTurn(() => removeAll([item]));
   }
 

@@ -1,5 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+/** The picker leaves its copy of a picture in the app's cache, where it would outlive a sign-out. */
+export function dropTemporaryFile(uri) {
+  const file = new File(uri);
+  if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
 /** Photos kept on the phone by id. The system may empty a box that isn't `lasting`. */
 export function createPhotoBox(name, { lasting }) {
   function folder() {
@@ -11,7 +17,7 @@ export function createPhotoBox(name, { lasting }) {
   const existing = (id) => (fileOf(id).exists ? fileOf(id) : null);
 
   return {
-    keepFile: (id, uri) => new File(uri).copy(fileOf(id)),
+    takeFile: (id, uri) => new File(uri).move(fileOf(id)),
     keepBytes: async (id, bytes) => fileOf(id).write(bytes),
     uri: async (id) => existing(id)?.uri ?? null,
     formPart: async (id) => existing(id),

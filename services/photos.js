@@ -1,70 +1,44 @@
-import { NOT_A_PHOTO, PHOTO_TOO_LARGE } from '@transom/domain/forms';
-import { LIMITS } from '@transom/domain/limits';
-
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
 import { ROUTES } from '@/config/routes';
 import { newId } from '@/utils/newId';
-import { createPhotoBox } from './photoBox';
+import { createPhotoBox, dropTemporaryFile } from './photoBox';
+import { choosePictures, interruptedPictures, shrink } from './photoPicker';
 
-const LONGEST_SIDE = 2048;
+const CAMERA_OWNER = 'transom.cameraOwner';
 
-export class PermissionDenied extends Error {}
-
-function notAPhoto() {
-  throw new Error(NOT_A_PHOTO);
-}
-
-async function choose(source, most) {
-  const fromCamera = source === 'camera';
-  const ask = fromCamera ? requestCameraPermissionsAsync : requestMediaLibraryPermissionsAsync;
-  if (!(await ask()).granted) throw new PermissionDenied();
-  const { assets } = await (fromCamera
-    ? launchCameraAsync()
-    : launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: most }).catch(
-        notAPhoto,
-      ));
-  return assets ?? [];
-}
-
-/** iPhones give HEIC, and a full-size picture is slow to send from a classroom. */
-async function asJpeg({ uri, width, height }) {
-  const editing = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > LONGEST_SIDE) {
-    editing.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
-  }
-  const image = await editing.renderAsync();
-  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-  // Ten decoded pictures left to the garbage collector can exhaust a phone's memory.
-  editing.release();
-  image.release();
-  return jpeg;
-}
-
-export function createPhotos(call) {
+/** A `target` says who photos are for: its `owner`, the `most` it takes, and `onKept(id)` for each. */
+export function createPhotos({ call, storage }) {
   const unsent = createPhotoBox('unsent-photos', { lasting: true });
   const seen = createPhotoBox('seen-photos', { lasting: false });
+
+  async function keep(pictures, source, { most, onKept }) {
+    try {
+      for (const picture of pictures.slice(0, most)) {
+        const id = newId();
+        await unsent.takeFile(id, await shrink(picture, source));
+        await onKept(id);
+      }
+    } finally {
+      pictures.forEach(({ uri }) => dropTemporaryFile(uri));
+    }
+  }
 
   return {
     unsent,
     forgetSeen: () => seen.keepOnly([]),
 
-    /** Opens the camera or gallery, and calls `onKept` with the id of each photo once it is safe. */
-    async pick(source, most, onKept) {
-      for (const asset of (await choose(source, most)).slice(0, most)) {
-        // Nobody can make their camera's picture smaller, and it is about to be shrunk.
-        const tooLarge = source !== 'camera' && asset.fileSize > LIMITS.photoBytes;
-        if (tooLarge) throw new Error(PHOTO_TOO_LARGE);
-        const { uri } = await asJpeg(asset).catch(notAPhoto);
-        const id = newId();
-        await unsent.keepFile(id, uri);
-        await onKept(id);
-      }
+    async pick(source, target) {
+      if (source === 'camera') await storage.setItem(CAMERA_OWNER, target.owner);
+      const pictures = await choosePictures(source, target.most).finally(() =>
+        storage.removeItem(CAMERA_OWNER),
+      );
+      await keep(pictures, source, target);
+    },
+
+    /** Android may close the app while the camera is open. The photo then waits for its owner. */
+    async resume(target) {
+      if ((await storage.getItem(CAMERA_OWNER)) !== target.owner) return;
+      await storage.removeItem(CAMERA_OWNER);
+      await keep(await interruptedPictures(), 'camera', target);
     },
 
     /** A local address for a photo, fetching it first if this phone has never shown it. */

@@ -59,6 +59,14 @@ export function createReadCache({ storage, version, currentScope, call }) {
       initialPageParam: null,
       getNextPageParam: (page) => page.next,
     }),
+    /** A record as it stands in any list of its collection that has been read. */
+    listed: (collection, id) =>
+      client
+        .getQueriesData({ queryKey: [currentScope()] })
+        .filter(([[, path], data]) => path.startsWith(collection) && data?.pages)
+        .flatMap(([, { pages }]) => pages.flatMap((page) => page.items))
+        .filter((record) => record.id === id)
+        .sort((a, b) => b.version - a.version)[0],
     /** Reads again whatever is on screen, or one path. */
     refresh: (path) =>
       client.refetchQueries({

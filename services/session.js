@@ -29,6 +29,14 @@ export function createSession({ storage, request, onLeave }) {
     return Promise.all([stored, leaving && onLeave()]);
   }
 
+  async function readProfile(wanted) {
+    const token = current()?.token;
+    const profile = token && (await request(ROUTES.me, { token }));
+    if (!profile || current()?.token !== token) return;
+    const environmentId = environmentFor(profile, wanted ?? current().environmentId);
+    await become({ token, profile, environmentId });
+  }
+
   async function revokeEnded() {
     for (const { token } of ended.all()) {
       const failure = await request(ROUTES.signOut, { method: 'POST', token }).then(
@@ -68,20 +76,11 @@ export function createSession({ storage, request, onLeave }) {
       await codeRequest.remove(CURRENT);
     },
 
-    chooseEnvironment: (id) =>
-      become({ ...current(), environmentId: environmentFor(current().profile, id) }),
+    /** The server must answer first, because switching empties what could be read offline. */
+    switchTo: readProfile,
 
     /** Picks up a changed role, or a school added or taken away. */
-    async refreshProfile() {
-      const token = current()?.token;
-      const profile = token && (await request(ROUTES.me, { token }));
-      if (!profile || current()?.token !== token) return;
-      await become({
-        token,
-        profile,
-        environmentId: environmentFor(profile, current().environmentId),
-      });
-    },
+    refreshProfile: () => readProfile(),
 
     expire: (token) => current()?.token === token && become(null),
 

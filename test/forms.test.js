@@ -101,6 +101,15 @@ test('an edit that meets a newer one keeps both texts', async () => {
   expect((await server.get(`/notes/${id}`)).body).toBe('From the phone\n\nFrom the office');
 });
 
+test('an edit of a note deleted elsewhere is saved as a new note', async () => {
+  await tap('Notes', 'Rosa’s clean-up cards', 'Edit');
+  await type('Title', 'Kept after all');
+  await server.query("DELETE FROM notes WHERE title = 'Rosa’s clean-up cards'");
+  await tap('Save note', 'Edit and resend', 'Save as a new note');
+  await phone.allSent();
+  expect(await noteCalled('Kept after all')).toMatchObject([{ version: 1, attachmentIds: [] }]);
+});
+
 test('a note stored without an answer, then refused, then edited, ends with its last text', async () => {
   const setAccess = (active) => server.query(`UPDATE memberships SET active = ${active}`);
   const { network } = phone;
@@ -143,6 +152,8 @@ test('an incident is recorded for one of two namesakes, corrected and withdrawn'
 
 test('a consultation is requested and approved, and another is declined with a reason', async () => {
   await tap('Maple', 'José Pérez', 'Request consultation');
+  await see('José Pérez · Maple');
+  await seeNo('Child');
   await type('Why does this child need a consultation?', 'Hard mornings');
   await tap('Submit request', 'Approve');
   await see(/^Approved by Dana Whitfield/);

@@ -20,6 +20,7 @@ import { singleTap } from '@/utils/singleTap';
 import { holdPhone } from './support/phone';
 import { offerPicture } from './support/camera';
 import { openServer, PRINCIPAL } from './support/server';
+import { never } from './support/storage';
 import { openModals, see, seeNo, tap, type } from './support/user';
 
 const server = openServer();
@@ -57,7 +58,7 @@ describe('photos', () => {
     await tap('Save note');
     await see('Queued', '1 photo');
 
-    image.saved.delete();
+    expect([image.picked, image.saved].map((uri) => new File(uri).exists)).toEqual([false, false]);
     phone.goOnline();
     phone.launch();
     await phone.allSent();
@@ -75,6 +76,37 @@ describe('photos', () => {
     await see(PHOTO_TOO_LARGE);
     await tap('Camera');
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('saving waits for the photos that are still being shrunk', async () => {
+    const image = offerPicture();
+    image.assets.push(...image.assets);
+    let finishSecond;
+    const second = new Promise((resolve) => (finishSecond = () => resolve(image)));
+    image.renderAsync = jest.fn().mockResolvedValueOnce(image).mockReturnValueOnce(second);
+    await type('Title', 'Both easels');
+    await tap('Gallery');
+    await screen.findByLabelText('Photo 1 of 1');
+    await tap('Save note');
+    finishSecond();
+    await see('Note saved.');
+    await phone.allSent();
+    expect((await server.list('/notes'))[0].attachmentIds).toHaveLength(2);
+    expect(phone.keysUnder('transom.draft.')).toEqual([]);
+  });
+
+  test('one taken while the system closed the app joins its own draft and no other', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: offerPicture().assets });
+    ImagePicker.launchCameraAsync.mockClear().mockReturnValue(never());
+    await tap('Camera');
+    await waitFor(() => expect(ImagePicker.launchCameraAsync).toHaveBeenCalled());
+
+    phone.launch();
+    await tap('Maple', 'Observe');
+    await see('Photos');
+    await tap('Back', 'Back', 'Notes', 'New note');
+    await screen.findByLabelText('Photo 1 of 1');
+    expect(phone.keysUnder('transom.draft.')).toEqual([expect.stringMatching(/note\/new$/)]);
   });
 
   test('removing one asks first, without stacking modals on iOS', async () => {
@@ -122,21 +154,21 @@ describe('the date picker', () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await tap('Maple', 'Zoë Lindqvist', 'Record incident', 'Refusal');
     await type('What did the child do?', 'Hid in the tent');
-    await pick(/^Date: /, '2024-03-05T00:00');
-    await see('Tue, Mar 5, 2024');
-    await pick(/^Time: /, '2024-03-05T23:40');
+    await pick(/^Date: /, '2026-12-01T00:00');
+    await see('Tue, Dec 1, 2026');
+    await pick(/^Time: /, '2026-12-01T23:40');
     await see('11:40 PM');
     expect(dismiss).toHaveBeenCalled();
     await tap('Save incident');
     await see('Behavior history');
     await phone.allSent();
     const [{ at }] = await server.query("SELECT at FROM incidents WHERE behavior LIKE '%the tent'");
-    expect(at).toBe('2024-03-06T05:40:00.000Z');
+    expect(at).toBe('2026-12-02T05:40:00.000Z');
   });
 
   test('extends a period', async () => {
-    const [{ id }] = await server.list('/periods');
-    const end = addDays(new Date().toISOString().slice(0, 10), 20);
+    const { id, end: last } = (await server.list('/periods')).at(-2);
+    const end = addDays(last, 20);
     await tap('Children assessed', 'Extend');
     await pick(/^New end date: /, `${end}T00:00`);
     await tap('Extend period');
@@ -164,6 +196,16 @@ if (Platform.OS === 'android') {
     expect(exitApp).not.toHaveBeenCalled();
     await emit('hardwareBackPress');
     expect(exitApp).toHaveBeenCalled();
+  });
+
+  test('the back button steps back through a walkthrough', async () => {
+    await phone.openAs(PRINCIPAL);
+    await tap('Maple', 'Start walkthrough', 'Continue to Part B');
+    await see('Starter library');
+    await emit('hardwareBackPress');
+    await see('Rating guide');
+    await emit('hardwareBackPress');
+    await seeNo('Rating guide');
   });
 
   test('a tab and its toasts make room for the keyboard', async () => {

@@ -56,7 +56,7 @@ async function play(schedule) {
     restart: () => phone.launch().then(flush),
     expireToken: () => ledger.tokens.delete(session().current()?.token),
     signOut: () => session().current() && session().signOut(),
-    switchSchool: (pick) => session().current() && session().chooseEnvironment(SCHOOLS[pick % 2]),
+    switchSchool: (pick) => session().current() && session().switchTo(SCHOOLS[pick % 2]),
     verify: (uid) => session().verifyCode(uid, '123456'),
   };
 

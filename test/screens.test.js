@@ -38,10 +38,10 @@ function layOutCharts() {
 test('the dashboard filters, sorts and searches its rooms', async () => {
   await phone.openAs(PRINCIPAL);
   await see('Riverbend Early Learning', 'Neurocognitive age', 'Cedar');
-  await tap('Compare');
-  await see('Assessed in Round 3');
+  await peek('Program models', 'Assessed in Round 3');
   await tap('Needs attention first', 'By name');
   expect(screen.getAllByText(/^(Aspen|Cedar)$/)[0]).toHaveTextContent('Aspen');
+  await tap('Search rooms');
   await type('Search rooms', 'ines');
   await see('Hazel');
   await seeNo('Aspen');
@@ -67,7 +67,7 @@ test('a room shows its figures, and the children behind each', async () => {
   await peek('How it’s counted', 'Left out', 'Ruby Castellanos');
   await peek(/^Memory: /, 'Children, lowest first', 'Say it, show it, do it');
   await peek('Pending', 'Isaiah Brooks');
-  await peek(/^Below 40: /, 'Mateo Ruiz');
+  await peek(/^\d+ below 40$/, 'Mateo Ruiz');
   await peek(/^Verbal: /, 'Zoë Lindqvist');
   await peek('with a report', 'With a BOM report', /Round 3 BOM report/);
   await peek('Left the group', 'Mateo Ruiz', /\d incidents/);
@@ -139,7 +139,7 @@ test('periods list their children, reopen and close', async () => {
   await phone.openAs(PRINCIPAL);
   await tap('Settings', 'Assessment periods');
   await peek('Not assessed', 'Aspen');
-  await tap('Reopen');
+  await tap('Reopen', 'Reopen period');
   await see('Reopened');
   await tap('Close');
   await seeNo('Reopened');

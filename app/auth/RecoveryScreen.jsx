@@ -3,14 +3,15 @@ import { Button } from '@/components/Button';
 import { useServices } from '@/contexts/ServicesContext';
 
 export function RecoveryScreen({ onRetry, onBack }) {
-  const { cache } = useServices();
+  const { cache, connection } = useServices();
+  // A damaged saved copy is the likeliest cause, but offline the saved copies are all there is.
+  const tryAgain = () => (connection.isOnline() ? cache.clear().finally(onRetry) : onRetry());
   return (
     <Porch
       title="Something went wrong"
       text="This screen couldn’t be shown. Your drafts and unsent work are safe."
     >
-      {/* A damaged saved copy is the likeliest cause, and it can be read again. */}
-      <Button title="Try again" icon="refresh" onPress={() => cache.clear().finally(onRetry)} />
+      <Button title="Try again" icon="refresh" onPress={tryAgain} />
       {onBack && <Button kind="outline" title="Go back" onPress={onBack} />}
     </Porch>
   );

@@ -27,7 +27,8 @@ function ChipsOrWords({ label, options, ...field }) {
 }
 
 export function IncidentFormScreen({ route: { params = {} }, navigation }) {
-  const { original, draft, picker, save } = useIncidentForm(params);
+  const { original, draft, picker, save, childName } = useIncidentForm(params);
+  const childIsGiven = Boolean(params.id ?? params.studentId);
   const { values, problems, change, field } = draft;
   const { timeZone, now } = useSchoolClock();
   const jumps = useJumps();
@@ -39,13 +40,13 @@ export function IncidentFormScreen({ route: { params = {} }, navigation }) {
     <FormPage
       tint="purple"
       title={params.id ? 'Correct incident' : 'Record incident'}
-      subtitle={original.data?.studentName}
+      subtitle={childIsGiven && childName}
       draft={draft}
       jumps={jumps}
       waitingFor={original.awaited}
       actions={<Button grows title="Save incident" busy={draft.busy} onPress={submit} />}
     >
-      {!params.id && (
+      {!childIsGiven && (
         <Card ref={jumps.place('studentId')}>
           <DirectoryField {...picker} />
         </Card>

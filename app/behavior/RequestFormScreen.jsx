@@ -17,6 +17,7 @@ export function RequestFormScreen({ route: { params = {} }, navigation }) {
     <FormPage
       tint="purple"
       title="New request"
+      subtitle={params.studentId && picker.shown}
       draft={draft}
       jumps={jumps}
       actions={
@@ -24,7 +25,7 @@ export function RequestFormScreen({ route: { params = {} }, navigation }) {
       }
     >
       <Card>
-        <DirectoryField {...picker} />
+        {!params.studentId && <DirectoryField {...picker} />}
         <Field
           label="Why does this child need a consultation?"
           lines={5}

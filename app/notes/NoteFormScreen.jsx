@@ -10,10 +10,11 @@ import { DraftPhotos } from '@/components/photos/AddPhotos';
 import { Text } from '@/components/Text';
 import { VISIBILITY } from '@/constants/labels';
 import { useJumps } from '@/hooks/useJumps';
-import { useNoteForm } from '@/hooks/useNotes';
+import { useNoteForm } from '@/hooks/useNoteForm';
 
 export function NoteFormScreen({ route: { params = {} }, navigation }) {
-  const { original, draft, save, linkRoom, classroomName, studentName } = useNoteForm(params);
+  const { original, draft, save, wasDeleted, linkRoom, classroomName, studentName } =
+    useNoteForm(params);
   const { values, change, field } = draft;
   const jumps = useJumps();
   // A note becomes shared by choosing its readers, from the note's own page.
@@ -24,7 +25,10 @@ export function NoteFormScreen({ route: { params = {} }, navigation }) {
     change({
       body: `${values.body}\n\n${stored.body}`,
     });
-  const submit = () => draft.submit(save, { onSaved: navigation.goBack, onProblem: jumps.to });
+  // The page of a deleted note is no place to go back to.
+  const leave = () =>
+    wasDeleted ? navigation.popTo('Tabs', { screen: 'Notes' }) : navigation.goBack();
+  const submit = () => draft.submit(save, { onSaved: leave, onProblem: jumps.to });
 
   return (
     <FormPage
@@ -32,7 +36,14 @@ export function NoteFormScreen({ route: { params = {} }, navigation }) {
       draft={draft}
       jumps={jumps}
       waitingFor={original.awaited}
-      actions={<Button grows title="Save note" busy={draft.busy} onPress={submit} />}
+      actions={
+        <Button
+          grows
+          title={wasDeleted ? 'Save as a new note' : 'Save note'}
+          busy={draft.busy}
+          onPress={submit}
+        />
+      }
     >
       <Card>
         <Field label="Title" problemRef={jumps.place('title')} {...field('title')} />

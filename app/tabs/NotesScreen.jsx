@@ -6,7 +6,8 @@ import { TabPage } from '@/components/pages/TabPage';
 import { Blank } from '@/components/states/Blank';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useSavedDraft } from '@/hooks/useDraft';
-import { noteDraftName, useNotes } from '@/hooks/useNotes';
+import { noteDraftName } from '@/hooks/useNoteForm';
+import { useNotes } from '@/hooks/useNotes';
 
 const SCOPES = [
   { value: null, label: 'All' },

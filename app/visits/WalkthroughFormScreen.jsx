@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FOI_DOMAINS } from '@transom/domain/fidelity';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
@@ -6,14 +7,16 @@ import { Notice } from '@/components/Panel';
 import { FocusQuestion, Question } from '@/components/walkthroughs/Question';
 import { RatingCard } from '@/components/walkthroughs/RatingCard';
 import { WalkthroughAnswers } from '@/components/walkthroughs/WalkthroughAnswers';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useJumps } from '@/hooks/useJumps';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
 import { useWalkthroughForm } from '@/hooks/useWalkthroughForm';
 
-const [PART_A, PART_B, REVIEW] = ['Part A · Ratings', 'Part B · Questions', 'Review'];
+const STEPS = ['Part A · Ratings', 'Part B · Questions', 'Review'];
+const [PART_A, PART_B, REVIEW] = STEPS;
 
 export function WalkthroughFormScreen({ route: { params }, navigation }) {
-  const { draft, save, waitingFor, rate, answer, sight } = useWalkthroughForm(params);
+  const { draft, save, waitingFor, sourceOf, rate, answer, sight } = useWalkthroughForm(params);
   const { values, problems } = draft;
   const [step, setStep] = useState(PART_A);
   const jumps = useJumps();
@@ -23,6 +26,9 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
     setStep(next);
     jumps.toTop();
   }
+  const previous = STEPS[STEPS.indexOf(step) - 1];
+  useBackButton(useIsFocused() && previous && (() => goTo(previous)));
+
   const submit = () =>
     draft.submit(save, {
       onSaved: ({ id }) =>
@@ -41,7 +47,7 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
   return (
     <FormPage
       title={values.classroomName ? `${values.classroomName} walkthrough` : 'Walkthrough'}
-      tabs={{ names: [PART_A, PART_B, REVIEW], chosen: step, onChoose: goTo }}
+      tabs={{ names: STEPS, chosen: step, onChoose: goTo }}
       draft={draft}
       jumps={jumps}
       waitingFor={waitingFor}
@@ -64,6 +70,7 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
             key={asked.questionId}
             ref={jumps.place(asked.questionId)}
             asked={asked}
+            source={sourceOf(asked)}
             problem={problems[asked.questionId]}
             onAnswer={answer}
           />

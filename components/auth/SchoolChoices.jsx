@@ -11,12 +11,8 @@ export function SchoolChoices() {
   const { session } = useServices();
   const { profile, environmentId } = useSession();
 
-  // The server must answer first, because switching empties what could be read offline.
   const choose = (id) =>
-    session.refreshProfile().then(
-      () => session.chooseEnvironment(id),
-      () => toast.problem('Switching schools needs a connection.'),
-    );
+    session.switchTo(id).catch(() => toast.problem('Switching schools needs a connection.'));
 
   return (
     <Stack>

@@ -1,6 +1,8 @@
 import {
+  describeBeforeAndAfter,
   describeSightings,
   focusCaution,
+  focusMeasure,
   isReviewDue,
   showFocusFigure,
 } from '@transom/domain/focus';
@@ -25,8 +27,7 @@ function BeforeAndAfter({ strategy, baseline, after }) {
   if (!after) {
     return (
       <Text kind="quiet">
-        {strategy.topic} started at {showFocusFigure(strategy, baseline)} ({taken(baseline)}).{' '}
-        {caution}
+        {describeBeforeAndAfter({ strategy, baseline }, date)} {caution}
       </Text>
     );
   }
@@ -41,7 +42,7 @@ function BeforeAndAfter({ strategy, baseline, after }) {
         <Tile figure={showFocusFigure(strategy, after)} caption={`After · ${taken(after)}`} />
       </Tiles>
       <Text kind="small">
-        {strategy.topic} before and after. {caution}
+        {focusMeasure(strategy)} before and after. {caution}
       </Text>
     </>
   );

@@ -14,10 +14,9 @@ import { Text } from '../Text';
 import { FocusSheet } from './FocusSheet';
 
 export function StrategyBody({ strategy, group, children }) {
-  const { why, steps, lookFor, minutes, frequency, source } = strategy;
+  const { steps, lookFor, minutes, frequency, source } = strategy;
   return (
     <>
-      <Text kind="small">{why}</Text>
       <Fact label="With" text={group} />
       <Steps steps={steps} />
       <Fact label="What to look for" text={lookFor} />
@@ -48,6 +47,7 @@ export function Strategy({ strategy, profile, startsOpen }) {
       openTone="highlight"
       startsOpen={startsOpen}
     >
+      <Text kind="small">{strategy.why}</Text>
       <StrategyBody strategy={strategy} group={listed(group)}>
         {isFocus && <Tag icon="locate" text="This is the focus" />}
         {/* A focus starts from the room's latest figures, not from a pair picked to look back. */}

@@ -27,7 +27,7 @@ export function ObservationPhotos({ observation: { id: parentId, attachmentIds, 
         <Refused key={id} item={unsent} />
       ))}
       {isPrincipal ? (
-        <AddPhotos count={ids.length} onKept={add} />
+        <AddPhotos owner={parentId} count={ids.length} onKept={add} />
       ) : (
         ids.length === 0 && <Text kind="quiet">No photos.</Text>
       )}

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, shadow, space } from '@/constants/theme';
 import { useFold } from '@/hooks/useFold';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLayout } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Line, Stack } from '../Flow';
@@ -26,6 +27,8 @@ export function Page({
 }) {
   const { hasRail, gutter } = useLayout();
   const { bottom } = useSafeAreaInsets();
+  // A phone scrolls the line being typed to the scroller's very edge, so nothing may cover that.
+  const typing = useKeyboardHeight() > 0;
   const fold = useFold();
   const inset = { marginHorizontal: hasRail ? gutter : 0 };
   const actionsAbove = wide && hasRail;
@@ -42,7 +45,13 @@ export function Page({
           {corner}
         </TitleBar>
       </View>
-      <View style={[styles.underBar, tabs && styles.underLip, actionsBelow && styles.underActions]}>
+      <View
+        style={[
+          styles.underBar,
+          tabs && styles.underLip,
+          actionsBelow && !typing && styles.underActions,
+        ]}
+      >
         <ScrollView
           ref={jumps?.attach}
           tabIndex={0}
@@ -71,7 +80,14 @@ export function Page({
         </ScrollView>
       </View>
       {actionsBelow && (
-        <Line wraps style={[styles.actions, inset, { paddingBottom: Math.max(bottom, space.lg) }]}>
+        <Line
+          wraps
+          style={[
+            styles.actions,
+            inset,
+            { paddingBottom: typing ? space.md : Math.max(bottom, space.lg) },
+          ]}
+        >
           {actions}
         </Line>
       )}

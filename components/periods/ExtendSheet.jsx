@@ -1,5 +1,5 @@
 import { addDays } from '@transom/domain/calendar';
-import { extensionProblems } from '@transom/domain/periods';
+import { extensionProblems, mistypedYear } from '@transom/domain/periods';
 import { useState } from 'react';
 import { ROUTES } from '@/config/routes';
 import { useAction } from '@/hooks/useAction';
@@ -18,9 +18,7 @@ export function ExtendSheet({ period, onClose }) {
     onDone: onClose,
     inline: true,
   });
-  // An end date can never be moved back, so a slip in the year would stand for good.
-  const slip = end > addDays(from, 366) ? 'That is more than a year away. Check the year.' : null;
-  const problem = extensionProblems(period, end, today)?.end ?? slip;
+  const problem = extensionProblems(period, end, today)?.end ?? mistypedYear(from, end);
   return (
     <Sheet
       title={`Extend ${period.name}`}

@@ -16,8 +16,12 @@ const WHY_NEEDED = {
     'Transom needs your photo library to attach the photos you choose. You can allow it in Settings.',
 };
 
-export function AddPhotos({ count, onKept }) {
-  const { pick, busy, denied, problem } = usePhotoPicker(count, onKept);
+export function AddPhotos({ owner, count, onKept, onPicking }) {
+  const { pick, busy, denied, problem } = usePhotoPicker({ owner, count, onKept });
+  function pickFrom(source) {
+    const picking = pick(source);
+    onPicking?.(picking);
+  }
   return (
     <>
       {count < LIMITS.photosPerRecord ? (
@@ -28,7 +32,7 @@ export function AddPhotos({ count, onKept }) {
             icon="camera-outline"
             title="Camera"
             busy={busy === 'camera'}
-            onPress={() => pick('camera')}
+            onPress={() => pickFrom('camera')}
           />
           <Button
             grows
@@ -36,7 +40,7 @@ export function AddPhotos({ count, onKept }) {
             icon="images-outline"
             title="Gallery"
             busy={busy === 'gallery'}
-            onPress={() => pick('gallery')}
+            onPress={() => pickFrom('gallery')}
           />
         </Line>
       ) : (
@@ -54,7 +58,7 @@ export function AddPhotos({ count, onKept }) {
 }
 
 /** The photos of a form's draft. */
-export function DraftPhotos({ draft: { values, problems, change } }) {
+export function DraftPhotos({ draft: { name, values, problems, change, waitFor } }) {
   const add = (id) => change(({ attachmentIds }) => ({ attachmentIds: [...attachmentIds, id] }));
   const remove = (id) =>
     change(({ attachmentIds }) => ({
@@ -63,7 +67,12 @@ export function DraftPhotos({ draft: { values, problems, change } }) {
   return (
     <Card title="Photos">
       <Photos ids={values.attachmentIds} onRemove={remove} />
-      <AddPhotos count={values.attachmentIds.length} onKept={add} />
+      <AddPhotos
+        owner={name}
+        count={values.attachmentIds.length}
+        onKept={add}
+        onPicking={waitFor}
+      />
       <Problem text={problems.attachmentIds} />
     </Card>
   );

@@ -9,7 +9,9 @@ import { Skeleton } from './Skeleton';
 
 function SavedCopyNotice({ read, online }) {
   const now = useMinute();
-  const age = read.readAt ? `updated ${showAgo(read.readAt, now)}` : 'showing only unsent work';
+  const age = read.readAt
+    ? `updated ${showAgo(read.readAt, now)}`
+    : 'showing what is on this phone';
   return (
     <Notice
       tone="amber"

@@ -1,17 +1,20 @@
 import { SIGHTING_LABELS } from '@transom/domain/focus';
 import { Card } from '../Card';
 import { Chips } from '../Chips';
-import { Stack } from '../Flow';
+import { Line, Stack } from '../Flow';
 import { Field, Problem } from '../forms/Field';
 import { Text } from '../Text';
 
-function Prompt({ text, about }) {
+function Prompt({ text, about, source }) {
   return (
     <Stack gap="none">
       <Text kind="lead" heading={2}>
         {text}
       </Text>
-      <Text kind="small">{about}</Text>
+      <Line spread>
+        <Text kind="small">{about}</Text>
+        <Text kind="small">{source}</Text>
+      </Line>
     </Stack>
   );
 }
@@ -20,13 +23,14 @@ function Prompt({ text, about }) {
 
 export function Question({
   asked: { questionId, text, required, choices, answer },
+  source,
   problem,
   onAnswer,
   ref,
 }) {
   return (
     <Card ref={ref} role="group" aria-label={text} wrong={problem}>
-      <Prompt text={text} about={required ? 'Required' : 'Optional'} />
+      <Prompt text={text} about={required ? 'Required' : 'Optional'} source={source} />
       {choices.length > 0 ? (
         <Chips
           onCard

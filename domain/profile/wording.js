@@ -68,7 +68,7 @@ export function growthOutlook({ growthState, compared, line, children, today }) 
     return `No child on the roster has both a ${compared.from.name} and a ${compared.to.name} score from this room.`;
   }
   if (growthState === 'unassessed') {
-    return 'Your school office imports results. The first validated ones set the baseline, and growth appears one period later.';
+    return 'The first validated results set the baseline, and growth appears one period later. Your school office imports them.';
   }
   const later = line.slice(line.findIndex(({ id }) => id === compared.to.id) + 1);
   const next = later.filter(({ start }) => start <= today).pop() ?? later[0];

@@ -27,10 +27,10 @@ testCases(
   'a focus’s figures say when each was taken',
   (focus) => describeBeforeAndAfter(focus, (day) => day.slice(5)),
   [
-    [{ strategy, baseline, after: null }, 'Memory started at 40 (Winter).'],
+    [{ strategy, baseline, after: null }, 'The Memory mean started at 40 (Winter).'],
     [
       { strategy, baseline, after: { value: 55.25, period: 'Spring' } },
-      'Memory was 40 (Winter) before and 55.3 (Spring) after.',
+      'The Memory mean was 40 (Winter) before and 55.3 (Spring) after.',
     ],
     [
       {
@@ -38,7 +38,7 @@ testCases(
         baseline: { value: 1, date: '2026-10-05' },
         after: { value: 0, date: '2026-11-02' },
       },
-      'Time was 1 of 3 (10-05) before and 0 of 3 (11-02) after.',
+      'The Time rating was 1 of 3 (10-05) before and 0 of 3 (11-02) after.',
     ],
   ],
 );

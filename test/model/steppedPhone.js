@@ -28,6 +28,9 @@ export function createSteppedPhone(ledger) {
   globalThis.fetch = async (path, { method, headers, body }) => {
     const token = headers.Authorization?.replace('Bearer ', '');
     if (path === ROUTES.signOut) return responseOf({ status: 200, answer: {} });
+    if (path === ROUTES.me)
+      return responseOf({ status: 200, answer: phone.services.session.current().profile });
+    if (method === 'GET') throw NO_ANSWER;
     const sent = body instanceof FormData ? { upload: body.get('id') } : { body: JSON.parse(body) };
     if (path === ROUTES.verifyCode) {
       const answer = { token: `token${++signIns}`, profile: profileOf(sent.body.email) };

@@ -1,0 +1,77 @@
+import { noteProblems } from '@transom/domain/forms';
+import { ROUTES } from '@/config/routes';
+import { useServices } from '@/contexts/ServicesContext';
+import { useViewer } from '@/contexts/ViewerContext';
+import { newId } from '@/utils/newId';
+import { useDirectory } from './useDirectory';
+import { useDraft } from './useDraft';
+import { useQueue, useRecordWithUnsent } from './useOutbox';
+
+export const noteDraftName = ({ id, about, observationId, studentId, classroomId } = {}) =>
+  `note/${id ?? about ?? observationId ?? studentId ?? classroomId ?? 'new'}`;
+
+const BLANK_NOTE = {
+  title: '',
+  body: '',
+  visibility: 'private',
+  attachmentIds: [],
+  classroomId: null,
+  studentId: null,
+  observationId: null,
+};
+
+/** Edits the note `id`, or else writes a new one with the given links. */
+export function useNoteForm({ id, ...links }) {
+  const viewer = useViewer();
+  const { outbox, photos } = useServices();
+  const queue = useQueue('note');
+  const { rooms, children } = useDirectory();
+  const original = useRecordWithUnsent('note', ROUTES.notes, id);
+  const draft = useDraft(
+    noteDraftName({ id, ...links }),
+    original.formValues(BLANK_NOTE, links),
+    noteProblems,
+  );
+  const nameIn = (options, link) =>
+    options.find(({ value }) => value === draft.values[`${link}Id`])?.name ??
+    (draft.values[`${link}Id`] && original.data?.[`${link}Name`]);
+  const names = {
+    classroomName: nameIn(rooms, 'classroom'),
+    studentName: nameIn(children, 'student'),
+  };
+
+  /** A child of another room is unlinked. */
+  function linkRoom(classroomId) {
+    const child = children.find(({ value }) => value === draft.values.studentId);
+    const stays = [null, draft.values.classroomId, child?.classroomId].includes(classroomId);
+    draft.change({ classroomId, ...(!stays && { studentId: null }) });
+  }
+
+  /** An edit of a note that was deleted elsewhere. Its stored photos went with it. */
+  async function saveAsNew({ version, attachmentIds, ...values }) {
+    const onPhone = await Promise.all(attachmentIds.map(photos.unsent.uri));
+    const saved = await save({
+      ...values,
+      id: newId(),
+      visibility: values.visibility === 'shared' ? 'private' : values.visibility,
+      attachmentIds: attachmentIds.filter((photo, index) => onPhone[index]),
+    });
+    if (saved && original.data) await outbox.discard(original.data.unsent);
+    return saved;
+  }
+
+  function save(body) {
+    const shown = {
+      ...names,
+      authorUid: viewer.uid,
+      authorName: viewer.name,
+      updatedAt: new Date().toISOString(),
+    };
+    return queue(
+      { body, shown, photoIds: body.attachmentIds, parentId: body.observationId ?? undefined },
+      { draft, done: 'Note saved.' },
+    );
+  }
+  const wasDeleted = original.error?.status === 404;
+  return { original, draft, save: wasDeleted ? saveAsNew : save, wasDeleted, linkRoom, ...names };
+}
