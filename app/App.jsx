@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { APP_ROLES } from '@transom/domain/roles';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Boundary } from '@/components/states/Boundary';
 import { Toasts } from '@/components/Toasts';
@@ -16,6 +16,7 @@ import { SchoolPickerScreen } from './auth/SchoolPickerScreen';
 import { SignInScreen } from './auth/SignInScreen';
 import { TeacherScreen } from './auth/TeacherScreen';
 import { UpdateScreen } from './auth/UpdateScreen';
+import { fetchInnerScreens } from './innerScreen';
 import { SchoolNavigator } from './SchoolNavigator';
 
 /** Whatever stands between the user and a school. A link or a tapped push waits until they are through. */
@@ -40,6 +41,7 @@ export function App({ services }) {
   const ready = useStartUp(services);
   // Toasts bring the animation library, which the first screen needn't wait for.
   const drawn = useDeferredValue(ready);
+  useEffect(() => void (drawn && fetchInnerScreens()), [drawn]);
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.cache.client}>

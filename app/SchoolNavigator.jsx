@@ -20,7 +20,7 @@ import { useViewer } from '@/contexts/ViewerContext';
 import { useLayout } from '@/hooks/useLayout';
 import { usePushRegistration } from '@/hooks/usePush';
 import { RecoveryScreen } from './auth/RecoveryScreen';
-import { isForPrincipals, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { isForPrincipals, screenNamed, STACK_PATHS } from './screens';
 
 // Off by default in a browser, where the keyboard would then reach the tabs that are out of sight.
 if (Platform.OS === 'web') enableScreens();
@@ -39,7 +39,7 @@ const LINKS = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) },
-      ...Object.fromEntries(STACK_SCREENS),
+      ...STACK_PATHS,
     },
   },
 };
@@ -65,7 +65,7 @@ function TabsScreen() {
       }
     >
       {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} getComponent={TAB_SCREENS[name]} />
+        <Tabs.Screen key={name} name={name} getComponent={() => screenNamed(name)} />
       ))}
     </Tabs.Navigator>
   );
@@ -94,7 +94,7 @@ export function SchoolNavigator({ push, startsAtHome, onOpened }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   const { isPrincipal } = useViewer();
-  const screens = STACK_SCREENS.filter(([, path]) => isPrincipal || !isForPrincipals(path));
+  const screens = Object.keys(STACK_PATHS).filter((name) => isPrincipal || !isForPrincipals(name));
   usePushRegistration();
 
   useEffect(() => {
@@ -120,8 +120,8 @@ export function SchoolNavigator({ push, startsAtHome, onOpened }) {
         layout={(props) => <Frame {...props} />}
       >
         <Pages.Screen name="Tabs" component={TabsScreen} />
-        {screens.map(([name, , screen]) => (
-          <Pages.Screen key={name} name={name} getComponent={screen} />
+        {screens.map((name) => (
+          <Pages.Screen key={name} name={name} getComponent={() => screenNamed(name)} />
         ))}
       </Pages.Navigator>
     </NavigationContainer>

@@ -28,3 +28,16 @@ test('the browser’s Back stays in the app after a tap on the side rail', async
   await page.goBack();
   await expect(phone.heading('Dashboard')).toBeVisible();
 });
+
+test('a screen whose script didn’t arrive says so, and opens on Retry', async ({
+  page,
+  phone,
+  school,
+}) => {
+  await page.route(/innerScreens/, (route) => route.abort());
+  await phone.open(`/classrooms/${school.rooms.Maple}`, school.principal);
+  await expect(phone.heading('This couldn’t be loaded')).toBeVisible();
+  await page.unrouteAll();
+  await phone.tap('Retry');
+  await expect(phone.card('Growth')).toContainText('+11.5%');
+});

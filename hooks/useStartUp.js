@@ -6,16 +6,24 @@ import { ROUTES } from '@/config/routes';
 import { FONT_FILES } from '@/constants/fonts';
 import { keepInSync } from '@/services/keepInSync';
 
-async function startUp({ load, session, cache }) {
-  await load();
+const LONGEST_WAIT_MS = 300;
+
+/** A dashboard that is saved, or quick to arrive, is drawn in one pass with no skeleton before it. */
+function awaitDashboardBriefly({ session, cache }) {
   const signedIn = session.current();
-  // Asked for now, the dashboard arrives while the navigator is being built.
-  if (signedIn?.environmentId && APP_ROLES.includes(signedIn.profile.role)) {
-    cache.client.prefetchQuery(cache.query(session.scope(), ROUTES.dashboard));
-  }
+  if (!signedIn?.environmentId || !APP_ROLES.includes(signedIn.profile.role)) return null;
+  return Promise.race([
+    cache.client.prefetchQuery(cache.query(session.scope(), ROUTES.dashboard)),
+    new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS)),
+  ]);
+}
+
+async function startUp(services) {
+  await services.load();
+  const dashboard = awaitDashboardBriefly(services);
   const fonts = Promise.allSettled([loadAsync(FONT_FILES)]);
   // A browser swaps a font in when it arrives. A phone would keep the text as first drawn.
-  if (Platform.OS !== 'web') await fonts;
+  await Promise.all([dashboard, Platform.OS !== 'web' && fonts]);
 }
 
 /** Whether the phone's stored state and the fonts are ready. From then on the app keeps in sync. */

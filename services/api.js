@@ -9,7 +9,7 @@ export class RequestFailure extends Error {
 }
 
 const SLOW = { code: 'slow', message: 'The server is taking too long to answer.' };
-const UNREACHABLE = {
+export const UNREACHABLE = {
   code: 'unreachable',
   message: 'Transom can’t reach the server. Check your connection.',
 };
