@@ -13,22 +13,19 @@ async function describeCounts(tx, period, roster) {
     const { length } = statuses.filter((one) => one === status);
     return `${length} ${STATUS_WORDS[status] ?? status}`;
   });
-  return `${period.name} has ${listed(counts)}`;
+  return `Of ${countedChildren(roster.length)} on the roster, ${period.name} has ${listed(counts)}.`;
 }
 
 /**
- * Tells the principals of an import into `periods`. It counts today's children and not the file's
- * rows, like the periods screen that it opens, which shows this year only.
+ * Tells the principals of an import into `periods`, with the counts of this year's latest among them.
+ * It counts today's children and not the file's rows, like the periods screen that it opens.
  */
 export async function notifyOfResults({ tx, environment }, periods) {
   const school = { ...environment, environmentId: environment.id };
   const roster = (await readRosterIds(tx, school)).flatMap(({ studentIds }) => studentIds);
-  const counts = [];
-  for (const period of periods) {
-    if (period.year === environment.year) counts.push(await describeCounts(tx, period, roster));
-  }
+  const latest = periods.findLast(({ year }) => year === environment.year);
   const names = listed(periods.map((period) => periodLabel(period, environment)));
-  const standing = `Of ${countedChildren(roster.length)} on the roster, ${counts.join('; ')}.`;
-  const body = `Results imported for ${names}.${counts.length > 0 ? ` ${standing}` : ''}`;
+  const standing = latest ? ` ${await describeCounts(tx, latest, roster)}` : '';
+  const body = `Results imported for ${names}.${standing}`;
   await notify(tx, school, { to: PRINCIPALS, kind: 'validation', targetPath: '/periods', body });
 }

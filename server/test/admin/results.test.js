@@ -83,7 +83,6 @@ test('principals are told the validation counts, unless nothing was stored', asy
     WHERE environment_id = ${school.id}`);
   const body =
     'Results imported for Fall and Winter. Of 26 children on the roster, ' +
-    'Fall has 22 validated, 0 pending, 0 invalid and 4 not assessed; ' +
     'Winter has 19 validated, 0 pending, 1 invalid and 6 not assessed.';
   assert.deepEqual(told, Array(2).fill({ role: 'principal', body }));
   await assertExpectedFigures(school);
