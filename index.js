@@ -1,8 +1,8 @@
-import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
+import { launch } from '@/app/launch';
 import { createServices } from '@/services/createServices';
 import { devicePush } from '@/services/devicePush';
 
 const services = createServices({ push: devicePush });
 
-registerRootComponent(() => <App services={services} />);
+launch(services, () => <App services={services} />);

@@ -1,6 +1,6 @@
-import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 import { App } from '@/app/App';
+import { launch } from '@/app/launch';
 import { createServices } from '@/services/createServices';
 import { createFakePush } from './standIns/fakePush';
 import { SampleLogins } from './standIns/SampleLogins';
@@ -12,7 +12,7 @@ const push = createFakePush(deskUrl);
 const services = createServices({ push });
 globalThis.fakePush = push;
 
-registerRootComponent(() => (
+launch(services, () => (
   <View style={{ flex: 1 }}>
     <App services={services} />
     {deskUrl && <SampleLogins session={services.session} deskUrl={deskUrl} />}

@@ -3,7 +3,7 @@ import { JOURNEY_STAGES } from './classrooms.js';
 import { FOI_DOMAINS, FOI_LEVELS, foiLabel, foiLevelOf } from './fidelity.js';
 import { isGiven, mean, NEEDS_IMPROVEMENT_BELOW, settle, showRate, sum, tally } from './figures.js';
 import { isReviewDue } from './focus.js';
-import { compareText, counted } from './text.js';
+import { counted } from './text.js';
 
 const WALKTHROUGH_DUE_DAYS = 30;
 const MANY_BELOW_SHARE = 1 / 4;
@@ -45,20 +45,20 @@ export function growthLabel({ growthState, growthRate, growthPoints }) {
   return rate === '0%' && growthPoints < 0 ? 'Slightly falling' : `${rate} growth`;
 }
 
-const byName = (a, b) => compareText(a.name, b.name);
-const rateOrLast = ({ growthRate }) => growthRate ?? -Number.MAX_SAFE_INTEGER;
-
 export const ROOM_ORDERS = {
-  attention: {
-    label: 'Needs attention first',
-    compare: (a, b) => b.reasons.length - a.reasons.length || byName(a, b),
-  },
-  name: { label: 'By name', compare: byName },
+  attention: { label: 'Needs attention first', weight: ({ reasons }) => reasons.length },
+  name: { label: 'By name', weight: () => 0 },
   growth: {
     label: 'Highest growth first',
-    compare: (a, b) => rateOrLast(b) - rateOrLast(a) || byName(a, b),
+    weight: ({ growthRate }) => growthRate ?? Number.MIN_SAFE_INTEGER,
   },
 };
+
+/** The dashboard gives its rooms by name, and ties stay that way. */
+export function sortRooms(rooms, order) {
+  const { weight } = ROOM_ORDERS[order];
+  return [...rooms].sort((a, b) => weight(b) - weight(a));
+}
 
 function overallFidelity(rooms) {
   const walked = rooms.filter(({ foiRatings }) => foiRatings);

@@ -1,7 +1,11 @@
-const collator = new Intl.Collator('en', { numeric: true });
+// Made on first use, since it is slow to make and the first screen sorts no text.
+let collator;
 
 /** Only equal texts tie, so no order rests on the order of rows. The collator ties 1 with 01. */
-export const compareText = (a, b) => collator.compare(a, b) || (a > b) - (a < b);
+export function compareText(a, b) {
+  collator ??= new Intl.Collator('en', { numeric: true });
+  return collator.compare(a, b) || (a > b) - (a < b);
+}
 
 // These letters have no separate accent to drop.
 const PLAIN_LETTERS = { ł: 'l', đ: 'd', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };

@@ -35,7 +35,10 @@ test('a screen whose script didn’t arrive says so, and opens on Retry', async 
   school,
 }) => {
   await page.route(/innerScreens/, (route) => route.abort());
-  await phone.open(`/classrooms/${school.rooms.Maple}`, school.principal);
+  const refused = () =>
+    page.waitForEvent('requestfailed', (request) => request.url().includes('innerScreens'));
+  await Promise.all([refused(), phone.open('/', school.principal)]);
+  await Promise.all([refused(), phone.tap(/^Maple/)]);
   await expect(phone.heading('This couldn’t be loaded')).toBeVisible();
   await page.unrouteAll();
   await phone.tap('Retry');

@@ -1,5 +1,5 @@
 import { PROGRAM_MODELS } from '@transom/domain/classrooms';
-import { ROOM_ORDERS, summarizeRooms } from '@transom/domain/dashboard';
+import { sortRooms, summarizeRooms } from '@transom/domain/dashboard';
 import { filterBySearch } from '@transom/domain/text';
 import { useEffect, useState } from 'react';
 import { ROUTES } from '@/config/routes';
@@ -43,7 +43,7 @@ export function useDashboard(onQuiet) {
     search,
     setSearch,
     chosen,
-    rooms: [...found].sort(ROOM_ORDERS[order].compare),
+    rooms: sortRooms(found, order),
     summary: summarizeRooms(chosen),
     programs: (program ? [program] : PROGRAM_MODELS)
       .map((model) => ({

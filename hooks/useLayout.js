@@ -10,6 +10,7 @@ export function useLayout() {
     twoColumns,
     // Large system text makes any phone a narrow one.
     narrow: width / fontScale < breakpoint.narrow,
+    largeText: fontScale > 1.3,
     cardColumns: 1 + Number(twoColumns) + Number(width >= breakpoint.threeColumns),
     gutter: hasRail ? space.xl : space.lg,
   };

@@ -4,6 +4,7 @@ import { API_URL } from '@/config/server';
 import { readAfterSending } from './afterSending';
 import { createRequest } from './api';
 import { createConnection } from './connection';
+import { firstRead } from './firstRead';
 import { createMinimumVersion } from './minimumVersion';
 import { createOutbox } from './outbox';
 import { createPhotos } from './photos';
@@ -42,7 +43,7 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
       ]),
   });
   const cache = createReadCache({ storage, version, call, currentScope: session.scope });
-  const photos = createPhotos({ call, storage });
+  const photos = createPhotos(call);
   const minimumVersion = createMinimumVersion({ storage, request });
   const drafts = createSavedRecords(storage, 'transom.draft.', isDraft);
   const outbox = createOutbox({
@@ -82,9 +83,13 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
     }
   }
 
+  let started;
+  const start = () => (started ??= load().then(() => firstRead({ session, cache })));
+
   return {
     version,
     push,
+    storage,
     connection,
     call,
     session,
@@ -93,6 +98,6 @@ export function createServices({ push, apiUrl = API_URL, storage = AsyncStorage 
     minimumVersion,
     drafts,
     outbox,
-    load,
+    start,
   };
 }

@@ -1,4 +1,4 @@
-import { ROOM_ORDERS } from '@transom/domain/dashboard';
+import { sortRooms } from '@transom/domain/dashboard';
 import { ROUTES } from '@/config/routes';
 
 // About as many profiles as the cache holds beside everything else.
@@ -10,8 +10,7 @@ const LISTS = [ROUTES.pendingRequests, ROUTES.consultations.list(), ROUTES.notes
 /** Reads, one at a time, what a principal needs in a room with no signal. */
 export async function fetchAhead({ cache, connection, session }, rooms) {
   const scope = session.scope();
-  const profiles = [...rooms]
-    .sort(ROOM_ORDERS.attention.compare)
+  const profiles = sortRooms(rooms, 'attention')
     .slice(0, MOST_ROOMS)
     .map(({ id }) => ROUTES.classrooms.one(id, 'profile'));
   const lasting = { staleTime: FRESH_FOR_MS, gcTime: FRESH_FOR_MS };

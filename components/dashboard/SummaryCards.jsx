@@ -93,11 +93,11 @@ export function SummaryCards({ summary, program, period, rooms }) {
     onPress: () => open(<RoomsSheet title={title} rooms={rooms} {...BY_ROOM[title]} />),
   });
   const navigation = useNavigation();
-  const { twoColumns } = useLayout();
+  const { twoColumns, largeText } = useLayout();
   const { foi, neuroAge, stages, assessed, enrolled } = summary;
   return (
     <View role="region" aria-label="Summary">
-      <Grid columns={twoColumns ? 4 : 2} gap={twoColumns ? 'md' : 'sm'}>
+      <Grid columns={(twoColumns ? 4 : 2) / (largeText ? 2 : 1)} gap={twoColumns ? 'md' : 'sm'}>
         <SummaryCard
           shade="purple"
           {...byRoom('Fidelity (FOI)')}

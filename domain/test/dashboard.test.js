@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 import { addDays } from '../calendar.js';
-import { attentionReasons, ROOM_ORDERS, summarizeRooms } from '../dashboard.js';
+import { attentionReasons, sortRooms, summarizeRooms } from '../dashboard.js';
 import { assertLike, testCases } from './support/checks.js';
 import { TODAY } from './support/rooms.js';
 
@@ -31,14 +31,14 @@ testCases(
 );
 
 const LISTED = [
-  { name: 'Oak', reasons: [], growthRate: 3 },
-  { name: 'Elm', reasons: ['growth', 'below'], growthRate: -2 },
   { name: 'Ash', reasons: [], growthRate: null },
+  { name: 'Elm', reasons: ['growth', 'below'], growthRate: -2 },
+  { name: 'Oak', reasons: [], growthRate: 3 },
 ];
 
 testCases(
   'rooms sort by reasons, name or growth',
-  (order) => LISTED.toSorted(ROOM_ORDERS[order].compare).map(({ name }) => name),
+  (order) => sortRooms(LISTED, order).map(({ name }) => name),
   [
     ['attention', ['Elm', 'Ash', 'Oak']],
     ['name', ['Ash', 'Elm', 'Oak']],

@@ -1,6 +1,7 @@
 import { attentionReasons } from '@transom/domain/dashboard';
 import { roomFidelity } from '@transom/domain/fidelity';
 import { currentPeriod, periodState } from '@transom/domain/periods';
+import { compareText } from '@transom/domain/text';
 import { describeRoom } from '@transom/domain/profile/classroomProfile';
 import { roomFigures } from '@transom/domain/profile/roomFigures';
 import { roomColumns, thisYearsRooms } from '../classrooms/queries.js';
@@ -55,7 +56,7 @@ export async function dashboardRoutes(app) {
       return {
         today,
         period: period && { ...period, state: periodState(period, today) },
-        classrooms,
+        classrooms: classrooms.sort((a, b) => compareText(a.name, b.name)),
       };
     },
   );

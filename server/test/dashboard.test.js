@@ -71,3 +71,18 @@ test('a profile compares any two of the school’s own periods, earlier first', 
   await assertRefused(choose(`from=${Fall}&to=${Fall}`), 422);
   await assertRefused(choose(`to=${(await other.idsBy('name', '/periods')).Winter}`), 404);
 });
+
+test('rooms come by name, with numbers and accents where a reader expects them', async () => {
+  const school = await addSchool(server);
+  const added = ['Room 10', 'Room 9', 'école'];
+  await school.import(
+    'classrooms',
+    'classroom,grade,program_model',
+    ...added.map((name) => `${name},K,NM`),
+  );
+  const { classrooms } = await school.principal.get('/dashboard');
+  assert.equal(
+    pluck(classrooms, 'name').join(),
+    'Aspen,Birch,Cedar,école,Maple,Room 9,Room 10,Willow',
+  );
+});

@@ -54,7 +54,7 @@ export function createSteppedPhone(ledger) {
           : never(),
       );
       phone.services = createServices({ apiUrl: '', storage });
-      await phone.services.load();
+      await phone.services.start();
     },
 
     isBusy: () => running.disk.length + running.wire.length > 0,
