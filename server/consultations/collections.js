@@ -26,6 +26,7 @@ export const REQUESTS = {
   permission: 'readChildren',
   filters: { studentId: id, classroomId: id, state: z.enum(['pending', 'approved', 'declined']) },
   order: ORDER.oldestFirst,
+  listOrder: ({ state }) => (state === 'pending' ? ORDER.oldestFirst : ORDER.newestFirst),
   select: (viewer, { studentId, classroomId, state, whole }) => sql`
     SELECT r.id, r.student_id AS "studentId", (SELECT name FROM students WHERE id = r.student_id) AS "studentName",
       stay.classroom_name AS "classroomName",
@@ -68,6 +69,10 @@ export const CONSULTATIONS = {
       ${isoTime('k.enrolled_at')} AS "enrolledAt", k.enrolled_at AS sort_key,
       (SELECT ${isoTime('min(scheduled_at)')} FROM visits WHERE student_id = k.student_id AND status = 'scheduled'
         AND scheduled_at >= ${startOfDay(viewer, viewer.today)}) AS "nextVisitAt",
+      (SELECT reason FROM requests WHERE student_id = k.student_id AND state = 'approved'
+        AND decided_at >= k.enrolled_at LIMIT 1) AS reason,
+      (SELECT id FROM recommendations WHERE student_id = k.student_id AND shared_at IS NOT NULL
+        ORDER BY shared_at DESC LIMIT 1) AS "recommendationId",
       ${embedded(VISITS, viewer, { studentId: raw('k.student_id') })} AS visits
     FROM consultations k JOIN students s ON s.id = k.student_id ${joinStay('k.student_id', viewer.rosterDay)}
     WHERE k.environment_id = ${viewer.environmentId} AND k.closed_at IS NULL

@@ -132,3 +132,14 @@ test('a case shows its coach and next visit, and closing it cancels those to com
   });
   assertLike(await historyOf(principal, next.path), [{ fields: ['status'], uid: coach.uid }]);
 });
+
+test('pending requests are listed by longest wait, and the history newest first', async () => {
+  const fresh = await addSchool(server);
+  const ids = [];
+  for (const number of ['0101', '0102']) {
+    ids.push((await add(fresh, 'requests', { studentId: fresh.children[number] })).id);
+  }
+  const listed = async (path) => (await itemsOf(fresh.principal, path)).map(({ id }) => id);
+  assert.deepEqual(await listed('/requests?state=pending'), ids);
+  assert.deepEqual(await listed('/requests'), ids.toReversed());
+});

@@ -89,3 +89,14 @@ test('the last shared one stays while it is revised, and so does its reinforcer'
   await coach.post(`${revision.path}/share`);
   assertLike(await shownTo(principal), { strengths: 'Takes turns', preferredReinforcer: 'Trains' });
 });
+
+test('an enrolled child’s row has the request’s reason, and a recommendation once it is shared', async () => {
+  const studentId = children['0109'];
+  const request = await add(school, 'requests', { studentId, reason: 'Hard mornings' });
+  await principal.post(`${request.path}/approve`);
+  const { id, path } = await add(school, 'recommendations', { studentId });
+  const enrolled = () => itemsOf(principal, `/consultations?studentId=${studentId}`);
+  assertLike(await enrolled(), [{ reason: 'Hard mornings', recommendationId: null }]);
+  await coach.post(`${path}/share`);
+  assertLike(await enrolled(), [{ recommendationId: id }]);
+});
