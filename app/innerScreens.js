@@ -2,6 +2,7 @@
 export { ChildIncidentsScreen } from './behavior/ChildIncidentsScreen';
 export { IncidentFormScreen } from './behavior/IncidentFormScreen';
 export { IncidentScreen } from './behavior/IncidentScreen';
+export { PastRequestsScreen } from './behavior/PastRequestsScreen';
 export { RecommendationScreen } from './behavior/RecommendationScreen';
 export { RequestFormScreen } from './behavior/RequestFormScreen';
 export { RequestScreen } from './behavior/RequestScreen';

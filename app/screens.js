@@ -18,6 +18,7 @@ export const STACK_PATHS = {
   ObservationForm: 'write/observation',
   Note: 'notes/:id',
   NoteForm: 'write/note',
+  PastRequests: 'requests',
   Request: 'requests/:id',
   RequestForm: 'write/request',
   Incident: 'incidents/:id',

@@ -5,11 +5,11 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 /** `aside` stands opposite the title: a few words, or a control. A titled card is a named region. */
-export function Card({ title, aside, wrong, children, style, ...props }) {
+export function Card({ title, aside, wrong, tight, children, style, ...props }) {
   return (
     <Tap
       {...(title && { role: 'region', 'aria-label': title })}
-      style={[styles.card, wrong && styles.wrong, style]}
+      style={[styles.card, tight && styles.tight, wrong && styles.wrong, style]}
       {...props}
     >
       {title && (
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.card,
   },
+  tight: { gap: space.sm },
   wrong: { boxShadow: `0 0 0 2px ${tone.red.fill}` },
 });

@@ -5,7 +5,7 @@ import { Line } from './Flow';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-/** One choice among a few. `options` are `{ value, label }`, or words that are their own value. */
+/** One choice among a few. `options` are `{ value, label, short }`, or words that are their own value. */
 export function Chips({ label, options, value, onChange, onCard }) {
   const { narrow } = useLayout();
   const choices = options.map((option) =>
@@ -29,7 +29,7 @@ export function Chips({ label, options, value, onChange, onCard }) {
             ]}
           >
             <Text kind="label" color={chosen ? color.white : color.ink}>
-              {choice.label}
+              {(narrow && choice.short) || choice.label}
             </Text>
           </Tap>
         );

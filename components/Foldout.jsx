@@ -1,22 +1,34 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
-import { Stack } from './Flow';
+import { Line, Stack } from './Flow';
 import { Icon } from './Icon';
 import { Panel } from './Panel';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-/** A panel that opens to show the rest. */
-export function Foldout({ title, subtitle, tone, openTone = tone, startsOpen = false, children }) {
+/** A panel that opens to show the rest. An `openTag` then takes the subtitle's place. */
+export function Foldout({
+  title,
+  subtitle,
+  openTag,
+  tone,
+  openTone = tone,
+  startsOpen = false,
+  children,
+}) {
   const [open, setOpen] = useState(startsOpen);
+  const tag = open && openTag;
   const shownTone = open ? openTone : tone;
   return (
     <Panel tone={shownTone} edged={Boolean(shownTone)}>
       <Tap aria-expanded={open} onPress={() => setOpen(!open)} style={styles.head}>
         <Stack gap="none" fills>
-          <Text kind="strong">{title}</Text>
-          {subtitle ? <Text kind="small">{subtitle}</Text> : null}
+          <Line wraps spread style={styles.titleLine}>
+            <Text kind="strong">{title}</Text>
+            {tag}
+          </Line>
+          {subtitle && !tag ? <Text kind="small">{subtitle}</Text> : null}
         </Stack>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
       </Tap>
@@ -26,5 +38,6 @@ export function Foldout({ title, subtitle, tone, openTone = tone, startsOpen = f
 }
 
 const styles = StyleSheet.create({
+  titleLine: { rowGap: 2 },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.xs },
 });

@@ -27,6 +27,6 @@ export function ListCard({ leading, title, beside, subtitle, dense, onPress, chi
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 10 },
-  dense: { gap: space.xs, paddingVertical: space.md },
+  dense: { gap: space.xs, paddingTop: 10, paddingBottom: space.md },
   titleLine: { rowGap: space.xs },
 });

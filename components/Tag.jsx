@@ -62,11 +62,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     maxWidth: '100%',
     gap: space.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: radius.row,
   },
   badge: { borderWidth: 1, borderColor: color.white },
   target: { justifyContent: 'center' },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
 });

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   title: set(fontSize.title, font.bold, palette.gold),
   heading: set(fontSize.heading, font.bold),
   cardTitle: set(fontSize.large, font.bold, palette.plum),
-  lead: set(fontSize.large, font.medium),
+  lead: set(fontSize.lead, font.medium),
   strong: set(fontSize.body, font.bold),
   label: set(fontSize.body, font.medium),
   body: set(fontSize.body, font.regular),

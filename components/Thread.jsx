@@ -18,13 +18,13 @@ import { Text } from './Text';
 const WORDS = {
   comment: {
     title: 'Comments',
-    none: 'No comments yet.',
+    none: 'No comments yet. Coaches and principals can discuss it here.',
     label: 'Write a reply',
     first: 'Write a comment',
   },
   response: {
     title: 'Responses',
-    none: 'No responses yet.',
+    none: 'No responses yet. What was seen in the room goes here.',
     label: 'Add a response',
     first: 'Add a response',
   },

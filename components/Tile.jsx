@@ -34,6 +34,6 @@ export function Tiles({ children }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, padding: 10, maxWidth: '100%' },
+  tile: { flexGrow: 1, gap: 0, paddingHorizontal: 10, paddingVertical: space.sm, maxWidth: '100%' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

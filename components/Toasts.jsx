@@ -34,7 +34,7 @@ const KINDS = {
 };
 
 // Clear of the tab bar and of a page's buttons.
-const ABOVE_BARS = 144;
+const ABOVE_BARS = 84;
 
 export function Toasts() {
   return (

@@ -16,7 +16,15 @@ export const gradient = {
   teal: ['#24805A', '#1F6684'],
 };
 
-export const fontSize = { tiny: 12, small: 13, body: 15, large: 18, heading: 22, title: 32 };
+export const fontSize = {
+  tiny: 12,
+  small: 13,
+  body: 15,
+  lead: 16,
+  large: 18,
+  heading: 22,
+  title: 32,
+};
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { row: 12, card: 20, bar: 24, round: 999 };
 export const breakpoint = { narrow: 360, twoColumns: 768, sideRail: 928, threeColumns: 1200 };

@@ -20,16 +20,15 @@ export function attentionReasons(room, today) {
   const reasons = {
     fidelity: room.foiLevel === 'Low' && foiLabel('Low'),
     growth: room.growthPoints < 0 && growthLabel(room),
-    below:
-      belowCount > 0 &&
-      belowCount >= brainScore.count * MANY_BELOW_SHARE &&
-      `${belowCount} of ${brainScore.count} below ${NEEDS_IMPROVEMENT_BELOW}`,
+    below: belowCount > 0 && belowCount >= brainScore.count * MANY_BELOW_SHARE && belowLabel(room),
     request: pendingRequests > 0 && counted(pendingRequests, 'pending request'),
     walkthrough: growthState !== 'noChildren' && overdueWalkthrough(room, today),
     focus: isReviewDue(room.focusReviewOn, today) && 'Focus review due',
   };
   return Object.entries(reasons).flatMap(([kind, text]) => (text ? [{ kind, text }] : []));
 }
+
+export const belowLabel = ({ belowCount }) => `${belowCount} below ${NEEDS_IMPROVEMENT_BELOW}`;
 
 const NO_GROWTH_LABELS = {
   noChildren: 'No children yet',

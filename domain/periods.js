@@ -17,11 +17,11 @@ export const acceptsResultOn = ({ start, end, reopened = false }, date) =>
 export const currentPeriod = (periods, today) =>
   periods.filter((period) => period.start <= today).pop() ?? null;
 
-/** The current period, then the earlier ones going back, then those still to come. */
-export const byRelevance = (periods, today) => [
-  ...periods.filter(({ start }) => start <= today).reverse(),
-  ...periods.filter(({ start }) => start > today),
-];
+/** The current period and those to come, then the earlier ones going back. */
+export function byRelevance(periods, today) {
+  const current = Math.max(0, periods.indexOf(currentPeriod(periods, today)));
+  return [...periods.slice(current), ...periods.slice(0, current).reverse()];
+}
 
 /** The form's own guard: an end date can't be moved back, so a slip in the year would stand for good. */
 export const mistypedYear = (from, end) =>

@@ -19,7 +19,7 @@ export const RATING_GUIDE = {
     ],
   },
   Materials: {
-    asks: 'Are the right materials ready and in children’s hands?',
+    asks: 'Are materials ready and in children’s hands?',
     ratings: [
       'The materials the activity needs are missing or still packed away.',
       'Some materials are out, but there are too few or only the teacher handles them.',
@@ -28,7 +28,7 @@ export const RATING_GUIDE = {
     ],
   },
   Instruction: {
-    asks: 'Is the activity taught as planned, so every child can try it?',
+    asks: 'Is it taught as planned, so every child can try?',
     ratings: [
       'The activity isn’t taught, or children begin without being shown what to do.',
       'Parts are taught, but key steps are skipped and children mostly watch.',
@@ -37,7 +37,7 @@ export const RATING_GUIDE = {
     ],
   },
   Interactions: {
-    asks: 'How do adults and children talk and respond to each other?',
+    asks: 'How do adults and children respond to each other?',
     ratings: [
       'Adult talk is nearly all orders or corrections, and children often go unanswered.',
       'There are warm moments, but exchanges are brief and reach only a few children.',

@@ -98,6 +98,7 @@ test('6. approving a request enrolls the child', async ({ phone, school }) => {
   await phone.open('/behavior', school.principal);
   await phone.tap(/^Mateo Ruiz/);
   await phone.tap('Approve');
+  await phone.tap('Approve request');
   await expect(phone.card('Request')).toContainText('Approved by Dana Whitfield');
   await phone.tap('Back');
   await expect(phone.heading('No requests waiting')).toBeVisible();
@@ -182,6 +183,7 @@ test('9. a closed period reopens, and can’t be extended into the past', async 
   await phone.type('New end date', addDays(today, 3650));
   await expect(phone.text('Check the year.')).toBeVisible();
   await phone.type('New end date', addDays(today, 3));
+  await expect(phone.text(/^That overlaps Winter/)).toBeVisible();
   await phone.tap('Extend period');
   await expect(phone.card('Fall')).toContainText('Extended');
 });

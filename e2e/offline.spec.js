@@ -1,3 +1,4 @@
+import { sum } from '@transom/domain/figures';
 import { LOGINS } from '../dev/workedExample.js';
 import { picture } from '../server/test/support/photos.js';
 import { add } from '../server/test/support/records.js';
@@ -8,18 +9,26 @@ const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
 
 async function openAndFetchAhead({ page, phone, school }) {
   await phone.open('/', school.principal);
+  const { classrooms } = await school.principal.get('/dashboard');
   await expect
     .poll(async () => (await storedKeys(page)).filter((key) => key.includes('/profile')))
-    .toHaveLength(5);
+    .toHaveLength(sum(classrooms.map(({ belowCount }) => 1 + belowCount)));
   await phone.loseSignal();
 }
 
-test('a child never opened is still named offline', async ({ page, phone, school }) => {
+test('offline, a child who needs help opens, and any other is at least named', async ({
+  page,
+  phone,
+  school,
+}) => {
   await openAndFetchAhead({ page, phone, school });
   await phone.tap(/^Maple/);
   await phone.tap(/^Mateo Ruiz/, phone.group('Below 50'));
+  await expect(phone.card('Executive function')).toContainText('Inhibitory control');
+  await phone.tap('Back');
+  await phone.tap(/^Amara Okafor/, phone.card('Children'));
   await expect(phone.heading('This couldn’t be loaded')).toBeVisible();
-  await expect(phone.heading('Mateo Ruiz')).toBeVisible();
+  await expect(phone.heading('Amara Okafor')).toBeVisible();
 });
 
 test('a room never opened is walked offline, through a restart and a change of stage', async ({
@@ -165,7 +174,7 @@ test('a photo and then an edit of one observation, both offline, both arrive', a
 }) => {
   const { path } = await add(school, 'observations');
   await phone.open(path, school.principal);
-  await expect(phone.card('Request')).toBeVisible();
+  await expect(phone.card('What to observe')).toBeVisible();
   await phone.loseSignal();
   await phone.attach(await picture().jpeg().toBuffer());
   await expect(phone.card('Photos')).toContainText('Queued');

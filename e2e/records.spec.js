@@ -53,7 +53,7 @@ test('a note is linked, edited, shared, found and deleted', async ({ phone, scho
 
   await phone.tap('Share');
   await phone.tick(/^Priya Raman/);
-  await phone.tap('Make it shared');
+  await phone.tap('Share note');
   await expect
     .poll(() => itemsOf(school.coach, '/notes'))
     .toMatchObject([{ body: 'He ordered for himself' }]);
@@ -155,6 +155,7 @@ test('a principal requests a consultation, and learns if a colleague decided fir
   const [{ id }] = await itemsOf(school.principal, '/requests');
   await school.secondPrincipal.post(`/requests/${id}/decline`, { reason: 'Met the family today' });
   await phone.tap('Approve');
+  await phone.tap('Approve request');
   await expect(phone.text('Marcus Oyelaran already declined this request.')).toBeVisible();
   await expect(phone.card('Request')).toContainText('Met the family today');
 });

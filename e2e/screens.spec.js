@@ -57,9 +57,9 @@ async function tourFor(caller) {
     ['/write/incident', ['tap', 'Save incident'], ['tap', /^Child:/]],
     ['/periods', ['tap', /^[1-9]\d* Pending/]],
     ['/settings', ['tap', /^Switch school/], ['tap', 'Close'], ['tap', 'Sign out']],
-    ...['/notes', '/notifications', '/walkthroughs', '/write/request', '/unsent'].map((path) => [
-      path,
-    ]),
+    ...['/notes', '/notifications', '/walkthroughs', '/requests', '/write/request', '/unsent'].map(
+      (path) => [path],
+    ),
   ];
 }
 

@@ -9,10 +9,18 @@ import { usePagedRead } from './useRead';
 
 const countOf = ({ data, readMore }) => data?.length && `${data.length}${readMore ? '+' : ''}`;
 
+const visitTime = ({ nextVisitAt }) => Date.parse(nextVisitAt) || 0;
+
+/** Children with no visit scheduled come first. */
+const byNextVisit = ({ data, ...read }) => ({
+  ...read,
+  data: data && [...data].sort((a, b) => visitTime(a) - visitTime(b)),
+});
+
 export function useBehaviorLists(segment) {
   const reads = {
     Requests: usePagedRead(ROUTES.pendingRequests),
-    Enrolled: usePagedRead(ROUTES.consultations.list()),
+    Enrolled: byNextVisit(usePagedRead(ROUTES.consultations.list())),
     Incidents: useListWithUnsent('incident', ROUTES.incidents.list(), undefined, {
       enabled: segment === 'Incidents',
     }),

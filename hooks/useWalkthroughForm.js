@@ -61,8 +61,8 @@ export function useWalkthroughForm({ id, classroomId }) {
     draft,
     save,
     waitingFor: awaited,
-    sourceOf: ({ questionId }) =>
-      questions.data?.items.find((one) => one.id === questionId)?.source,
+    source: questions.data?.items.find((one) => one.id === draft.values.partB[0]?.questionId)
+      ?.source,
     rate,
     answer: (questionId, answer) =>
       draft.change(({ partB }) => ({

@@ -19,7 +19,7 @@ test('a walkthrough is blocked at its gap, survives a restart, and is commented 
 
   phone.launch();
   await tap('Cedar', 'Resume walkthrough');
-  for (const domain of FOI_DOMAINS.slice(1)) await choose(domain, 'Fully');
+  for (const domain of FOI_DOMAINS.slice(1)) await choose(domain, '3');
   await tap('Continue to Part B');
   for (const { text, choices } of await server.list('/questions?stage=1')) {
     await (choices.length ? choose(text, choices[0]) : type(text, 'A calm start'));
@@ -28,7 +28,7 @@ test('a walkthrough is blocked at its gap, survives a restart, and is commented 
   await see('Comments', 'High Fidelity', 'Mean 2.8 of 3');
   await type('Write a comment', 'Best morning yet');
   await tap('Send comment', 'Correct this walkthrough');
-  await choose('Time', 'Beginning');
+  await choose('Time', '1');
   await tap('Review', 'Save correction');
   await see('Best morning yet', 'Mean 2.6 of 3');
 
@@ -61,7 +61,7 @@ test('a note is linked, shared and deleted, and a draft is discarded', async () 
   await tap('Notes', 'New note');
   await type('Title', 'Fire drill');
   await tap('Classroom: None', 'Cedar', 'Save note', 'Fire drill');
-  await tap('Share', 'Priya Raman', 'Make it shared');
+  await tap('Share', 'Priya Raman', 'Share note');
   await see('Shared with');
   expect(await noteCalled('Fire drill')).toMatchObject([
     { classroomName: 'Cedar', sharedWithNames: ['Priya Raman'] },
@@ -155,7 +155,7 @@ test('a consultation is requested and approved, and another is declined with a r
   await see('José Pérez · Maple');
   await seeNo('Child');
   await type('Why does this child need a consultation?', 'Hard mornings');
-  await tap('Submit request', 'Approve');
+  await tap('Submit request', 'Approve', 'Approve request');
   await see(/^Approved by Dana Whitfield/);
 
   await tap('Back', 'Back', 'Back', 'Behavior', 'Ben Adeyemi', 'Decline', 'Decline request');
@@ -163,6 +163,8 @@ test('a consultation is requested and approved, and another is declined with a r
   await type('Reason', 'Give it two weeks');
   await tap('Decline request');
   await see(/^Declined by Dana Whitfield/, 'Give it two weeks');
+  await tap('Back', 'Request history');
+  await see('Declined today', 'Approved today');
 });
 
 test('a strategy becomes the room’s focus from a skill’s sheet, and the focus ends', async () => {

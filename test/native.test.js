@@ -201,7 +201,7 @@ if (Platform.OS === 'android') {
   test('the back button steps back through a walkthrough', async () => {
     await phone.openAs(PRINCIPAL);
     await tap('Maple', 'Start walkthrough', 'Continue to Part B');
-    await see('Starter library');
+    await see(/Starter library/);
     await emit('hardwareBackPress');
     await see('Rating guide');
     await emit('hardwareBackPress');

@@ -64,7 +64,7 @@ function CodeStep({ sentTo, code, typeCode, verify, sendCode, changeEmail, retry
 export function SignInScreen() {
   const signIn = useSignIn();
   return (
-    <Porch title="Transom" text="See how every classroom is growing">
+    <Porch wordmark title="Transom" text="See how every classroom is growing">
       {signIn.sentTo ? <CodeStep {...signIn} /> : <EmailStep {...signIn} />}
     </Porch>
   );

@@ -4,6 +4,7 @@ import { DeclineSheet } from '@/components/behavior/DeclineSheet';
 import { RequestDetails } from '@/components/behavior/RequestDetails';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/pages/Page';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Loaded } from '@/components/states/Loaded';
 import { ROUTES } from '@/config/routes';
 import { useViewer } from '@/contexts/ViewerContext';
@@ -21,6 +22,16 @@ export function RequestScreen({ route }) {
     path: ROUTES.requests.one(id, 'approve'),
     done: `${request?.studentName} is enrolled, and the coaches are notified.`,
   });
+  const askToApprove = () =>
+    open(
+      <ConfirmSheet
+        title={`Enroll ${request?.studentName}?`}
+        text="The coaches are notified, and only a coach can close the consultation."
+        kind="primary"
+        confirm="Approve request"
+        onConfirm={approve.run}
+      />,
+    );
   const actions = (
     <>
       <Button
@@ -29,7 +40,7 @@ export function RequestScreen({ route }) {
         icon="checkmark"
         title="Approve"
         busy={approve.busy}
-        onPress={approve.run}
+        onPress={askToApprove}
       />
       <Button
         grows

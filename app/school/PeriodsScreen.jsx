@@ -14,12 +14,19 @@ export function PeriodsScreen() {
   const read = usePagedRead(ROUTES.periods.list());
   const [program, setProgram] = useRouteChoice('program', PROGRAM_CHOICES);
   const { today } = useSchoolClock();
+  const periods = read.data ?? [];
   return (
     <Page wide title="Assessment periods" subtitle={useViewer().school.year}>
-      {read.data?.length > 0 && <ProgramChips value={program} onChange={setProgram} />}
+      {periods.length > 0 && <ProgramChips value={program} onChange={setProgram} />}
       <PagedCards
         read={{ ...read, data: read.data && byRelevance(read.data, today) }}
-        renderItem={(period) => <PeriodCard period={period} program={program} />}
+        renderItem={(period) => (
+          <PeriodCard
+            period={period}
+            next={periods[periods.indexOf(period) + 1]}
+            program={program}
+          />
+        )}
         empty={
           <Blank
             icon="calendar"

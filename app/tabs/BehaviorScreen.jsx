@@ -1,7 +1,7 @@
 import { EnrolledSummary } from '@/components/behavior/EnrolledSummary';
 import { IncidentSummary } from '@/components/behavior/IncidentSummary';
 import { RequestSummary } from '@/components/behavior/RequestSummary';
-import { Button } from '@/components/Button';
+import { Button, TextButton } from '@/components/Button';
 import { Chips } from '@/components/Chips';
 import { TabPage } from '@/components/pages/TabPage';
 import { Blank } from '@/components/states/Blank';
@@ -60,6 +60,15 @@ export function BehaviorScreen({ navigation }) {
       title="Behavior"
       read={read}
       {...list}
+      footer={
+        segment === 'Requests' ? (
+          <TextButton
+            title="Request history"
+            icon="chevron-forward"
+            onPress={() => navigation.navigate('PastRequests')}
+          />
+        ) : null
+      }
       action={
         isPrincipal && (
           <Button

@@ -54,6 +54,7 @@ export function DashboardScreen() {
   return (
     <TabPage
       title="Dashboard"
+      aboveList={450}
       corner={<WalkthroughsShortcut />}
       read={read}
       items={rooms}

@@ -12,7 +12,7 @@ import { useNotes } from '@/hooks/useNotes';
 const SCOPES = [
   { value: null, label: 'All' },
   { value: 'mine', label: 'Mine' },
-  { value: 'shared', label: 'Shared with me' },
+  { value: 'shared', label: 'Shared with me', short: 'Shared' },
   { value: 'public', label: 'Public' },
 ];
 

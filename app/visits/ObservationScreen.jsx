@@ -35,7 +35,7 @@ export function ObservationScreen({ route, navigation }) {
             <>
               <Refused item={unsent} onEdit={edit} onDiscarded={navigation.goBack} />
               <Card
-                title="Request"
+                title="What to observe"
                 aside={
                   isPrincipal &&
                   authorUid === uid && <TextButton snug title="Edit" icon="pencil" onPress={edit} />

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FOI_DOMAINS } from '@transom/domain/fidelity';
+import { FOI_DOMAINS, RATING_LABELS } from '@transom/domain/fidelity';
+import { dotted } from '@transom/domain/text';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { FormPage } from '@/components/pages/FormPage';
 import { Notice } from '@/components/Panel';
+import { Text } from '@/components/Text';
 import { FocusQuestion, Question } from '@/components/walkthroughs/Question';
 import { RatingCard } from '@/components/walkthroughs/RatingCard';
 import { WalkthroughAnswers } from '@/components/walkthroughs/WalkthroughAnswers';
@@ -14,9 +16,10 @@ import { useWalkthroughForm } from '@/hooks/useWalkthroughForm';
 
 const STEPS = ['Part A · Ratings', 'Part B · Questions', 'Review'];
 const [PART_A, PART_B, REVIEW] = STEPS;
+const SCALE = dotted(...RATING_LABELS.map((label, rating) => `${rating} ${label}`));
 
 export function WalkthroughFormScreen({ route: { params }, navigation }) {
-  const { draft, save, waitingFor, sourceOf, rate, answer, sight } = useWalkthroughForm(params);
+  const { draft, save, waitingFor, source, rate, answer, sight } = useWalkthroughForm(params);
   const { values, problems } = draft;
   const [step, setStep] = useState(PART_A);
   const jumps = useJumps();
@@ -53,6 +56,11 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
       waitingFor={waitingFor}
       actions={<Button grows busy={draft.busy} {...onward[step]} />}
     >
+      {step === PART_A && (
+        <Text kind="tiny" centered>
+          {SCALE}
+        </Text>
+      )}
       {step === PART_A &&
         values.partA.map(({ domain, rating }) => (
           <RatingCard
@@ -70,11 +78,15 @@ export function WalkthroughFormScreen({ route: { params }, navigation }) {
             key={asked.questionId}
             ref={jumps.place(asked.questionId)}
             asked={asked}
-            source={sourceOf(asked)}
             problem={problems[asked.questionId]}
             onAnswer={answer}
           />
         ))}
+      {step === PART_B && source && (
+        <Text kind="small" centered>
+          Stage {values.stage} questions · {source}
+        </Text>
+      )}
       {step === PART_B && values.focusStrategy && (
         <FocusQuestion strategy={values.focusStrategy} seen={values.focusSeen} onAnswer={sight} />
       )}

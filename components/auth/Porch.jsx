@@ -31,7 +31,7 @@ const Wave = () => (
 );
 
 /** The page for everything that comes before a school: the doorway, with one card under or beside it. */
-export function Porch({ title, text, children }) {
+export function Porch({ title, wordmark, text, children }) {
   const { hasRail: split } = useLayout();
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
@@ -53,7 +53,14 @@ export function Porch({ title, text, children }) {
         <View role="main" style={[styles.side, split && styles.half, { marginBottom: bottom }]}>
           <Card style={styles.card}>
             <Stack gap="xs">
-              <Text kind="title" color={color.plum} heading={1} centered>
+              <Text
+                kind="title"
+                color={color.plum}
+                heading={1}
+                centered
+                maxFontSizeMultiplier={1.2}
+                style={wordmark && styles.wordmark}
+              >
                 {title}
               </Text>
               <Text kind="quiet" centered>
@@ -74,6 +81,7 @@ const styles = StyleSheet.create({
   split: { flexDirection: 'row' },
   half: { flex: 1, justifyContent: 'center' },
   art: { backgroundColor: color.purple },
+  wordmark: { fontSize: 40, lineHeight: 48 },
   wave: { marginTop: -1 },
   side: { alignItems: 'center', padding: space.lg },
   card: { width: '100%', maxWidth: 440, gap: space.lg, padding: 20, paddingVertical: space.xl },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { CONSULTATION_LABELS } from '@transom/domain/behavior';
 import { dotted } from '@transom/domain/text';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
@@ -7,6 +8,7 @@ import { Avatar } from '../Avatar';
 import { ChildRow } from '../ChildRow';
 import { Stack } from '../Flow';
 import { ListCard } from '../ListCard';
+import { Fact } from '../Panel';
 import { Row } from '../Row';
 import { Sheet } from '../sheets/Sheet';
 import { Subheading } from '../Subheading';
@@ -39,10 +41,12 @@ export function VisitRows({ visits }) {
 }
 
 export function EnrolledSummary({ consultation }) {
+  const navigation = useNavigation();
   const { day, when } = useSchoolClock();
   const [sheet, open] = useSheet();
   const { studentId, studentName, classroomName, status, enrolledAt, nextVisitAt, visits } =
     consultation;
+  const { reason, recommendationId } = consultation;
   const details = (
     <Sheet
       title="Consultation"
@@ -52,6 +56,16 @@ export function EnrolledSummary({ consultation }) {
         child={{ id: studentId, displayName: studentName }}
         note={dotted(classroomName, 'Open the child’s profile')}
       />
+      <Fact label="Why it was requested" text={reason} />
+      {recommendationId ? (
+        <Row
+          icon="bulb-outline"
+          title="The coach’s recommendation"
+          onPress={() => navigation.navigate('Recommendation', { id: recommendationId })}
+        />
+      ) : (
+        <Text kind="quiet">No recommendation has been shared yet.</Text>
+      )}
       <Subheading title="Visits" count={visits.length} />
       <VisitRows visits={visits} />
     </Sheet>

@@ -9,9 +9,7 @@ import { ScoreTiles } from '../child/ScoreCards';
 import { Fact, Panel } from '../Panel';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
-import { WaitingTags } from './RequestSummary';
-
-const STATE_TONE = { pending: 'amber', approved: 'green', declined: 'red' };
+import { REQUEST_TONE, WaitingTags } from './RequestSummary';
 
 export function RequestDetails({ request }) {
   const navigation = useNavigation();
@@ -29,7 +27,7 @@ export function RequestDetails({ request }) {
   } = request;
   return (
     <>
-      <Card title="Request" aside={<Tag tone={STATE_TONE[state]} text={capitalized(state)} />}>
+      <Card title="Request" aside={<Tag tone={REQUEST_TONE[state]} text={capitalized(state)} />}>
         <Text kind="small">
           From {requesterName} · {when(at)}
         </Text>
@@ -39,7 +37,7 @@ export function RequestDetails({ request }) {
         {state === 'pending' ? (
           <WaitingTags request={request} />
         ) : (
-          <Panel tone={STATE_TONE[state]}>
+          <Panel tone={REQUEST_TONE[state]}>
             <Text kind="label">
               {capitalized(state)} by {decidedByName} · {when(decidedAt)}
             </Text>

@@ -3,11 +3,14 @@ import { RECENT_DAYS } from '@transom/domain/behavior';
 import { dayOf, daysBetween } from '@transom/domain/calendar';
 import { counted, dotted } from '@transom/domain/text';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
+import { capitalized } from '@/utils/words';
 import { Avatar } from '../Avatar';
 import { ListCard } from '../ListCard';
 import { Panel } from '../Panel';
 import { Tag, Tags } from '../Tag';
 import { Text } from '../Text';
+
+export const REQUEST_TONE = { pending: 'amber', approved: 'green', declined: 'red' };
 
 export function WaitingTags({ request: { at, reminderAt, recentIncidentCount } }) {
   const { today, timeZone, day } = useSchoolClock();
@@ -32,7 +35,8 @@ export function WaitingTags({ request: { at, reminderAt, recentIncidentCount } }
 
 export function RequestSummary({ request }) {
   const navigation = useNavigation();
-  const { id, studentName, classroomName, requesterName, reason } = request;
+  const { day } = useSchoolClock();
+  const { id, studentName, classroomName, requesterName, reason, state, decidedAt } = request;
   return (
     <ListCard
       leading={<Avatar name={studentName} />}
@@ -43,7 +47,13 @@ export function RequestSummary({ request }) {
       <Panel>
         <Text numberOfLines={3}>{reason}</Text>
       </Panel>
-      <WaitingTags request={request} />
+      {state === 'pending' ? (
+        <WaitingTags request={request} />
+      ) : (
+        <Tags>
+          <Tag tone={REQUEST_TONE[state]} text={`${capitalized(state)} ${day(decidedAt)}`} />
+        </Tags>
+      )}
     </ListCard>
   );
 }

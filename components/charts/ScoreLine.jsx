@@ -6,7 +6,7 @@ import { useWidth } from '@/hooks/useWidth';
 import { Line, Stack } from '../Flow';
 import { Text } from '../Text';
 
-const HEIGHT = 122;
+const HEIGHT = 100;
 const HEADROOM = 28;
 const AXIS_WIDTH = 24;
 const LEAST_PER_PERIOD = 58;
@@ -91,7 +91,7 @@ export function ScoreLine({ label, points: all }) {
           </View>
           <Line gap="none" top>
             {points.map(({ name, note }) => (
-              <Text key={name} kind="small" centered fills>
+              <Text key={name} kind="small" centered fills maxFontSizeMultiplier={1.2}>
                 {name}
                 {note && <Text kind="tiny">{`\n${note}`}</Text>}
               </Text>

@@ -1,6 +1,7 @@
 import { CONSULTATION_LABELS } from '@transom/domain/behavior';
 import { CONSULTATION_STATUS } from '@/constants/labels';
 import { RecommendationCard } from '../behavior/RecommendationCard';
+import { useLayout } from '@/hooks/useLayout';
 import { Card } from '../Card';
 import { Columns } from '../Flow';
 import { LinkedNotes } from '../notes/LinkedNotes';
@@ -15,6 +16,14 @@ import { BrainScoreCard, ScoreCard, ScoreTiles } from './ScoreCards';
 export function ChildOverview({ profile, jumps }) {
   const { student, recommendation } = profile;
   const status = student.consultationStatus;
+  const { twoColumns } = useLayout();
+  const moreScores = (
+    <>
+      <BrainScoreCard ref={jumps.place('scores')} profile={profile} />
+      <ScoreCard title="Skills" scores={profile.skills} />
+      <ScoreCard title="Intelligence areas" scores={profile.areas} />
+    </>
+  );
   return (
     <Columns>
       <>
@@ -28,17 +37,16 @@ export function ChildOverview({ profile, jumps }) {
             />
           </ScoreTiles>
         </Card>
-        <BrainScoreCard ref={jumps.place('scores')} profile={profile} />
         <ScoreCard title="Executive function" scores={profile.ef} />
         <ActivitiesCard activities={profile.activities} />
-        <ScoreCard title="Skills" scores={profile.skills} />
-        <ScoreCard title="Intelligence areas" scores={profile.areas} />
+        {twoColumns && moreScores}
       </>
       <>
         <TrendsCard trend={profile.trend} />
         <BehaviorHistoryCard studentId={student.id} incidents={profile.incidents} />
         <ConsultationCard ref={jumps.place('consultation')} profile={profile} />
         {recommendation && <RecommendationCard recommendation={recommendation} />}
+        {!twoColumns && moreScores}
         <AbsencesCard absences={profile.absences} />
         <BomReportsCard reports={profile.bomReports} />
         <LinkedNotes notes={profile.notes} by="studentId" link={{ studentId: student.id }} />

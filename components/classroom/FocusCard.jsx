@@ -1,3 +1,4 @@
+import { RATING_LABELS } from '@transom/domain/fidelity';
 import {
   describeBeforeAndAfter,
   describeSightings,
@@ -23,6 +24,8 @@ import { StrategyBody } from './StrategiesCard';
 function BeforeAndAfter({ strategy, baseline, after }) {
   const { date } = useSchoolClock();
   const taken = (figure) => figure.period ?? date(figure.date);
+  const shown = (figure) =>
+    strategy.kind === 'practice' ? RATING_LABELS[figure.value] : showFocusFigure(strategy, figure);
   const caution = focusCaution({ strategy, after });
   if (!after) {
     return (
@@ -34,12 +37,8 @@ function BeforeAndAfter({ strategy, baseline, after }) {
   return (
     <>
       <Tiles>
-        <Tile
-          tone="plain"
-          figure={showFocusFigure(strategy, baseline)}
-          caption={`Before · ${taken(baseline)}`}
-        />
-        <Tile figure={showFocusFigure(strategy, after)} caption={`After · ${taken(after)}`} />
+        <Tile tone="plain" figure={shown(baseline)} caption={`Before · ${taken(baseline)}`} />
+        <Tile figure={shown(after)} caption={`After · ${taken(after)}`} />
       </Tiles>
       <Text kind="small">
         {focusMeasure(strategy)} before and after. {caution}

@@ -64,7 +64,9 @@ export function RoomOverview({ profile, jumps, onChoosePeriods }) {
         {twoColumns && lowerSections}
       </>
       <>
-        {(whole || twoColumns) && <StrategiesCard profile={profile} />}
+        {(whole || twoColumns) && (
+          <StrategiesCard ref={jumps.place('strategies')} profile={profile} />
+        )}
         {(whole || twoColumns) && <SupportCard ref={jumps.place('support')} profile={profile} />}
         {!twoColumns && fidelity}
         {whole && <RosterCard profile={profile} />}

@@ -3,6 +3,7 @@ import { isGiven, showAge, showScore } from '@transom/domain/figures';
 import { countedChildren, dotted, filterBySearch } from '@transom/domain/text';
 import { useState } from 'react';
 import { capitalized } from '@/utils/words';
+import { TextButton } from '../Button';
 import { Card } from '../Card';
 import { ChildRow } from '../ChildRow';
 import { ChoiceButton } from '../ChoiceButton';
@@ -19,7 +20,12 @@ export const describeGroup = ({ meanScore, lowestSkill }) =>
     ),
   );
 
+const MOST_UNFOLDED = 10;
+const SHOWN_WHEN_FOLDED = 5;
+
 function Group({ group, members, mixedGrades }) {
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = !unfolded && members.length > MOST_UNFOLDED;
   const { length: size } = group.studentIds;
   const about = size ? describeGroup(group) : 'No children.';
   return (
@@ -31,7 +37,7 @@ function Group({ group, members, mixedGrades }) {
         />
         {about ? <Text kind="small">{about}</Text> : null}
       </Stack>
-      {members.map((child) => (
+      {members.slice(0, folded ? SHOWN_WHEN_FOLDED : undefined).map((child) => (
         <ChildRow
           key={child.id}
           child={child}
@@ -43,6 +49,13 @@ function Group({ group, members, mixedGrades }) {
           )}
         />
       ))}
+      {folded && (
+        <TextButton
+          title={`Show all ${members.length}`}
+          icon="chevron-down"
+          onPress={() => setUnfolded(true)}
+        />
+      )}
     </Stack>
   );
 }

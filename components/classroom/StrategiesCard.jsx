@@ -1,6 +1,6 @@
 import { STRATEGY_KIND_LABELS } from '@transom/domain/profile/strategies';
-import { NO_STRATEGIES } from '@transom/domain/profile/wording';
-import { countedChildren, dotted, listed } from '@transom/domain/text';
+import { firstNames, NO_STRATEGIES } from '@transom/domain/profile/wording';
+import { dotted, listed } from '@transom/domain/text';
 import { useViewer } from '@/contexts/ViewerContext';
 import { useSheet } from '@/hooks/useSheet';
 import { TextButton } from '../Button';
@@ -32,23 +32,18 @@ export function Strategy({ strategy, profile, startsOpen }) {
   const { isPrincipal } = useViewer();
   const [sheet, open] = useSheet();
   const { title, kind, topic, studentIds } = strategy;
-  const group = studentIds.map(
-    (id) => profile.children.find((child) => child.id === id).displayName,
-  );
+  const group = studentIds.map((id) => profile.children.find((child) => child.id === id));
   const isFocus = profile.focus?.strategy.title === title && profile.focus.strategy.topic === topic;
   return (
     <Foldout
       title={title}
-      subtitle={dotted(
-        STRATEGY_KIND_LABELS[kind],
-        topic,
-        group.length && countedChildren(group.length),
-      )}
+      subtitle={dotted(STRATEGY_KIND_LABELS[kind], firstNames(group, profile.children, 4) || topic)}
+      openTag={<Tag text={STRATEGY_KIND_LABELS[kind]} />}
       openTone="highlight"
       startsOpen={startsOpen}
     >
       <Text kind="small">{strategy.why}</Text>
-      <StrategyBody strategy={strategy} group={listed(group)}>
+      <StrategyBody strategy={strategy} group={listed(group.map(({ displayName }) => displayName))}>
         {isFocus && <Tag icon="locate" text="This is the focus" />}
         {/* A focus starts from the room's latest figures, not from a pair picked to look back. */}
         {!isFocus && isPrincipal && !profile.compared.chosen && (
@@ -65,11 +60,11 @@ export function Strategy({ strategy, profile, startsOpen }) {
   );
 }
 
-export function StrategiesCard({ profile }) {
+export function StrategiesCard({ profile, ref }) {
   const { strategies } = profile;
   const firstWithSteps = strategies.find(({ steps }) => steps.length > 0);
   return (
-    <Card title="Recommended strategies">
+    <Card ref={ref} title="Recommended strategies">
       <Stack>
         {strategies.map((strategy) => (
           <Strategy

@@ -5,6 +5,7 @@ import { FOI_TONE, growthTone } from '@/constants/theme';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { Tile, Tiles } from '../Tile';
+import { NextSteps } from './NextSteps';
 
 function growthTile({ growth, growthState }) {
   if (!growth)
@@ -31,7 +32,7 @@ function supportTile({ needsImprovement: { length }, scoredCount, children }) {
 export function SummaryCard({ profile, onJump }) {
   const { level } = profile.foi;
   return (
-    <Card role="region" aria-label="Summary">
+    <Card role="region" aria-label="Summary" tight>
       <Text kind="lead">{profile.summary}</Text>
       <Tiles>
         <Tile {...growthTile(profile)} onPress={() => onJump('growth')} />
@@ -43,6 +44,7 @@ export function SummaryCard({ profile, onJump }) {
           onPress={() => onJump('fidelity')}
         />
       </Tiles>
+      <NextSteps profile={profile} onJump={onJump} />
     </Card>
   );
 }

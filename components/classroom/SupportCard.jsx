@@ -7,6 +7,7 @@ import {
 import { dotted } from '@transom/domain/text';
 import { CONSULTATION_STATUS } from '@/constants/labels';
 import { tone } from '@/constants/theme';
+import { capitalized } from '@/utils/words';
 import { Card } from '../Card';
 import { ChildRow } from '../ChildRow';
 import { Stack } from '../Flow';
@@ -17,12 +18,10 @@ import { Text } from '../Text';
 function scoreStory({ brainScore, previousBrainScore, scorePeriod, gap, lowestSkill }) {
   if (!isGiven(brainScore)) return gap;
   const change = isGiven(previousBrainScore) && showChangeBetween(previousBrainScore, brainScore);
-  return dotted(
-    gap && `${scorePeriod} score`,
-    change === '0' ? 'No change' : change,
-    lowestSkill && `lowest in ${lowestSkill}`,
-    gap,
+  const story = capitalized(
+    dotted(change === '0' ? 'no change' : change, lowestSkill && `lowest in ${lowestSkill}`),
   );
+  return [story, gap && dotted(`${scorePeriod} score`, gap)].filter(Boolean).join('\n');
 }
 
 function SupportList({ title, rows }) {

@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { gradeLabel } from '@transom/domain/classrooms';
-import { growthLabel } from '@transom/domain/dashboard';
-import { NEEDS_IMPROVEMENT_BELOW } from '@transom/domain/figures';
+import { belowLabel, growthLabel } from '@transom/domain/dashboard';
+import { foiLabel } from '@transom/domain/fidelity';
 import { dotted } from '@transom/domain/text';
-import { growthTone } from '@/constants/theme';
+import { FOI_TONE, growthTone } from '@/constants/theme';
 import { ListCard } from '../ListCard';
-import { FidelityTag, ProgramBadge, Tag, Tags } from '../Tag';
+import { ProgramBadge, Tag, Tags } from '../Tag';
 import { Text } from '../Text';
 
-/** A room's reasons for attention come first, flagged. Its other figures follow. */
+/** Three figures in a fixed order, then any other reasons for attention. A reason is flagged. */
+function tagsFor(room) {
+  const { reasons, foiLevel, growthPoints, belowCount } = room;
+  const tags = {
+    fidelity: foiLevel && { tone: FOI_TONE[foiLevel], text: foiLabel(foiLevel) },
+    growth: { tone: growthTone(growthPoints), text: growthLabel(room) },
+    below: belowCount > 0 && { tone: 'plain', text: belowLabel(room) },
+  };
+  for (const { kind, text } of reasons) tags[kind] = { tone: 'red', icon: 'flag', text };
+  return Object.entries(tags).filter(([, tag]) => tag);
+}
 export function RoomCard({ room }) {
   const navigation = useNavigation();
-  const { reasons, foiLevel, belowCount } = room;
-  const unflagged = (kind) => !reasons.some((reason) => reason.kind === kind);
   const about = (
     <>
       <ProgramBadge program={room.programModel} />
@@ -27,16 +35,9 @@ export function RoomCard({ room }) {
       onPress={() => navigation.navigate('Classroom', { id: room.id })}
     >
       <Tags>
-        {reasons.map(({ kind, text }) => (
-          <Tag key={kind} tone="red" icon="flag" text={text} />
+        {tagsFor(room).map(([kind, tag]) => (
+          <Tag key={kind} {...tag} />
         ))}
-        {foiLevel && unflagged('fidelity') && <FidelityTag level={foiLevel} />}
-        {unflagged('growth') && (
-          <Tag tone={growthTone(room.growthPoints)} text={growthLabel(room)} />
-        )}
-        {belowCount > 0 && unflagged('below') && (
-          <Tag tone="plain" text={`${belowCount} below ${NEEDS_IMPROVEMENT_BELOW}`} />
-        )}
       </Tags>
     </ListCard>
   );

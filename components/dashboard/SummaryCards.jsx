@@ -133,8 +133,7 @@ export function SummaryCards({ summary, program, period, rooms }) {
 const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
   card: {
-    justifyContent: 'space-between',
-    gap: space.xs,
+    gap: 2,
     padding: space.md,
     paddingLeft: 14,
     borderRadius: radius.card,
@@ -143,7 +142,7 @@ const styles = StyleSheet.create({
   stage: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 13,
+    minWidth: 18,
     height: 26,
     borderRadius: 6,
     backgroundColor: color.white,

@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, TextInput } from 'react-native';
 import { font } from '@/constants/fonts';
-import { color, radius, space, tone } from '@/constants/theme';
+import { color, fontSize, radius, space, tone } from '@/constants/theme';
 import { Line, Stack } from '../Flow';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -74,7 +74,12 @@ export const fieldBox = {
 };
 
 // Under 16, an iPhone's browser zooms in on the field.
-export const fieldLook = { ...fieldBox, color: color.ink, fontFamily: font.regular, fontSize: 16 };
+export const fieldLook = {
+  ...fieldBox,
+  color: color.ink,
+  fontFamily: font.regular,
+  fontSize: fontSize.lead,
+};
 
 const styles = StyleSheet.create({
   field: fieldLook,

@@ -37,7 +37,7 @@ export function ShareNoteSheet({ note, onClose }) {
     <Button
       grows
       needsConnection
-      title={isPrivate ? 'Make it shared' : 'Share'}
+      title="Share note"
       busy={share.busy}
       onPress={() =>
         uids.length ? share.run({ uids }) : toast.problem('Choose at least one colleague.')

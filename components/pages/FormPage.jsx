@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLayout } from '@/hooks/useLayout';
 import { AskFirst } from '../AskFirst';
 import { NotLoaded } from '../states/Loaded';
 import { Tag } from '../Tag';
@@ -7,6 +8,7 @@ import { Page } from './Page';
 /** A page that keeps a draft, so closing it loses nothing. It shows `waitingFor`'s state until that read is in. */
 export function FormPage({ draft, waitingFor, actions, children, ...page }) {
   const navigation = useNavigation();
+  const { narrow } = useLayout();
   const waits = waitingFor && !draft.changed;
   function discard() {
     navigation.goBack();
@@ -17,7 +19,7 @@ export function FormPage({ draft, waitingFor, actions, children, ...page }) {
       {...page}
       closes
       actions={!waits && actions}
-      corner={draft.isSaved && <Tag tone="green" text="Draft saved" />}
+      corner={draft.isSaved && <Tag tone="green" text={narrow ? 'Saved' : 'Draft saved'} />}
     >
       {waits ? <NotLoaded read={waitingFor} /> : children}
       {draft.changed && (

@@ -5,6 +5,7 @@ import {
   KeyboardAvoidingView,
   Platform,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -51,6 +52,7 @@ function TabHeader({ title, corner, read, children }) {
 /**
  * A tab: its title and `children` above a virtualized list of cards. `action` is its main button,
  * which a phone keeps within reach of the thumb. `corner` takes its place on a large screen only.
+ * `aboveList` is the height that tall `children` are known to take.
  */
 export function TabPage({
   title,
@@ -58,13 +60,16 @@ export function TabPage({
   items,
   renderItem,
   empty,
+  footer,
   columns,
   action,
   corner = action,
+  aboveList = 0,
   children,
 }) {
   const { top } = useSafeAreaInsets();
   const { gutter, cardColumns, twoColumns } = useLayout();
+  const { height } = useWindowDimensions();
   const across = columns ?? cardColumns;
   return (
     // A list adjusts its own keyboard insets on iOS only.
@@ -79,7 +84,8 @@ export function TabPage({
         key={across}
         data={items ?? read.data}
         numColumns={across}
-        initialNumToRender={4}
+        // A browser may put off later batches until the next scroll, so the first must fill the screen.
+        initialNumToRender={Math.max(1, Math.ceil((height - aboveList) / LEAST_CARD_HEIGHT))}
         maxToRenderPerBatch={4}
         windowSize={5}
         renderItem={({ item }) => (
@@ -96,7 +102,9 @@ export function TabPage({
         ListFooterComponent={
           read.readingMore ? (
             <ActivityIndicator aria-label="Loading more" color={color.plum} />
-          ) : null
+          ) : (
+            footer
+          )
         }
         onEndReached={read.readMore}
         refreshControl={usePullToRefresh()}
@@ -113,6 +121,7 @@ export function TabPage({
 }
 
 const CELL_PADDING = space.md / 2;
+const LEAST_CARD_HEIGHT = 80;
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.page },

@@ -6,9 +6,11 @@ import { useAction } from '@/hooks/useAction';
 import { useSchoolClock } from '@/hooks/useSchoolClock';
 import { Button } from '../Button';
 import { DateField } from '../forms/DateField';
+import { Notice } from '../Panel';
 import { Sheet } from '../sheets/Sheet';
+import { Text } from '../Text';
 
-export function ExtendSheet({ period, onClose }) {
+export function ExtendSheet({ period, next, onClose }) {
   const { today, date } = useSchoolClock();
   const from = period.end > today ? period.end : today;
   const [end, setEnd] = useState(addDays(from, 7));
@@ -40,6 +42,16 @@ export function ExtendSheet({ period, onClose }) {
         onChange={setEnd}
         problem={problem ?? extend.problem}
       />
+      {!problem && next?.start <= end && (
+        <Notice
+          tone="amber"
+          icon="warning"
+          text={`That overlaps ${next.name}, which starts ${date(next.start)}.`}
+        />
+      )}
+      <Text kind="small">
+        Results dated up to that day can then be imported. An end date can’t be moved back.
+      </Text>
     </Sheet>
   );
 }

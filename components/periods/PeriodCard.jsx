@@ -22,7 +22,7 @@ const STATE_TONE = {
   closed: 'plain',
 };
 
-export function PeriodCard({ period, program }) {
+export function PeriodCard({ period, next, program }) {
   const { id, name, start, end, state, counts, countsByProgram } = period;
   const { isPrincipal } = useViewer();
   const { today, date } = useSchoolClock();
@@ -67,7 +67,7 @@ export function PeriodCard({ period, program }) {
             needsConnection
             kind="outline"
             title="Extend"
-            onPress={() => open(<ExtendSheet period={period} />)}
+            onPress={() => open(<ExtendSheet period={period} next={next} />)}
           />
           {state === 'closed' && (
             <Button

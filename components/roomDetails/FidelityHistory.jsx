@@ -28,7 +28,7 @@ function WalkthroughColumn({ id, date, partA, mean, level }) {
       onPress={() => navigation.navigate('Walkthrough', { id })}
       style={styles.column}
     >
-      <Cell kind="tinyLabel" ink={color.link} text={moment.utc(date).format('MMM[\n]D')} />
+      <Cell kind="tinyLabel" ink={color.link} text={moment.utc(date).format('MMM D')} />
       {partA.map(({ domain, rating }) => {
         const { tint, text } = tone[FOI_TONE[foiLevelOf(rating)]];
         return <Cell key={domain} text={rating} tint={tint} ink={text} />;

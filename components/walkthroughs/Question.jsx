@@ -1,20 +1,17 @@
 import { SIGHTING_LABELS } from '@transom/domain/focus';
 import { Card } from '../Card';
 import { Chips } from '../Chips';
-import { Line, Stack } from '../Flow';
+import { Stack } from '../Flow';
 import { Field, Problem } from '../forms/Field';
 import { Text } from '../Text';
 
-function Prompt({ text, about, source }) {
+function Prompt({ text, about }) {
   return (
     <Stack gap="none">
       <Text kind="lead" heading={2}>
         {text}
       </Text>
-      <Line spread>
-        <Text kind="small">{about}</Text>
-        <Text kind="small">{source}</Text>
-      </Line>
+      <Text kind="small">{about}</Text>
     </Stack>
   );
 }
@@ -23,14 +20,13 @@ function Prompt({ text, about, source }) {
 
 export function Question({
   asked: { questionId, text, required, choices, answer },
-  source,
   problem,
   onAnswer,
   ref,
 }) {
   return (
     <Card ref={ref} role="group" aria-label={text} wrong={problem}>
-      <Prompt text={text} about={required ? 'Required' : 'Optional'} source={source} />
+      <Prompt text={text} about={required ? 'Required' : 'Optional'} />
       {choices.length > 0 ? (
         <Chips
           onCard

@@ -12,8 +12,6 @@ import { ChoiceSheet } from '../sheets/ChoiceSheet';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 
-const SHORT_LABELS = ['Not in place', 'Beginning', 'Mostly', 'Fully'];
-
 export function RatingCard({ domain, rating, problem, onRate, ref }) {
   const [sheet, open] = useSheet();
   const { asks, ratings: meanings } = RATING_GUIDE[domain];
@@ -37,12 +35,18 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
       ref={ref}
       title={domain}
       wrong={problem}
-      aside={<TextButton snug title="Rating guide" onPress={() => open(guide)} />}
+      aside={
+        <TextButton
+          snug
+          title={RATING_LABELS[rating] ?? 'Rating guide'}
+          icon="information-circle-outline"
+          onPress={() => open(guide)}
+        />
+      }
       style={styles.card}
     >
-      <Text>{asks}</Text>
+      {problem ? <Problem text={problem} /> : <Text kind="small">{asks}</Text>}
       <Line
-        gap="xs"
         role="radiogroup"
         aria-label={domain}
         aria-invalid={Boolean(problem)}
@@ -62,33 +66,22 @@ export function RatingCard({ domain, rating, problem, onRate, ref }) {
               <Text kind="cardTitle" color={chosen ? color.white : color.ink}>
                 {value}
               </Text>
-              <Text
-                kind="tiny"
-                centered
-                color={chosen ? color.white : color.muted}
-                maxFontSizeMultiplier={1.1}
-              >
-                {SHORT_LABELS[value]}
-              </Text>
             </Tap>
           );
         })}
       </Line>
-      {meanings[rating] && <Text kind="small">{meanings[rating]}</Text>}
-      <Problem text={problem} />
       {sheet}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  ratings: { alignItems: 'stretch' },
+  card: { gap: 0, paddingTop: 10, paddingBottom: space.md },
+  ratings: { marginTop: 6 },
   rating: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: space.sm,
-    paddingHorizontal: 2,
+    justifyContent: 'center',
     borderRadius: radius.row,
     backgroundColor: color.row,
   },

@@ -51,7 +51,8 @@ export function summarize(profile) {
 
 /** The growth figure and the words beside it. A baseline mean of 0 gives points only. */
 export function growthHeadline({ rate, fromMean, toMean, matched }) {
-  const points = showPointsBetween(fromMean, toMean);
+  const tooSmallToShow = fromMean !== toMean && showChangeBetween(fromMean, toMean) === '0';
+  const points = tooSmallToShow ? 'under 0.1 points' : showPointsBetween(fromMean, toMean);
   const same = matched === 1 ? 'one child' : `same ${matched} children`;
   return {
     figure: rate === null ? points : showRate(rate),
@@ -88,6 +89,17 @@ export const NO_GROWTH_TITLES = {
   noChildren: 'No growth figure',
 };
 
+const firstName = ({ displayName }) => displayName.split(' ')[0];
+
+/** "Mateo, Theo +2". A child who shares a first name with another on the `roster` is named in full. */
+export function firstNames(group, roster, most) {
+  const isUnique = (name) => roster.filter((child) => firstName(child) === name).length === 1;
+  const names = group
+    .slice(0, most)
+    .map((child) => (isUnique(firstName(child)) ? firstName(child) : child.displayName));
+  return `${names.join(', ')}${group.length > most ? ` +${group.length - most}` : ''}`;
+}
+
 export const NO_SKILLS =
   'A bar for each skill appears with the first validated results that score skills.';
 
@@ -103,7 +115,7 @@ export const growthPoints = ({ line, growth, children, today }) =>
       start > today
         ? `Opens ${moment(start).format('MMM D')}`
         : scored
-          ? `${scored} of ${children.length} in`
+          ? `${scored} of ${children.length} scored`
           : 'No scores',
-    note: mean !== null && meanCount < growth?.matched && `${meanCount} of the ${growth.matched}`,
+    note: mean !== null && meanCount < growth?.matched && countedChildren(meanCount),
   }));

@@ -21,7 +21,7 @@ testCases(
     [{ foiLevel: 'Low', pendingRequests: 2 }, ['Low Fidelity', '2 pending requests']],
     [{ growthPoints: -1, growthRate: -1.8868 }, ['−1.9% growth']],
     [{ growthPoints: -0.01, growthRate: -0.02 }, ['Slightly falling']],
-    [{ belowCount: 2 }, ['2 of 8 below 50']],
+    [{ belowCount: 2 }, ['2 below 50']],
     [{ brainScore: NONE, growthPoints: null }, []],
     [{ walkedOn: addDays(TODAY, -31) }, ['No walkthrough in 31 days']],
     [{ walkedOn: null }, ['No walkthrough yet']],

@@ -25,7 +25,8 @@ test('growth is that of the matched mean, not a mean of children’s percentages
 });
 
 test('a change too small to show is not called a rise', () => {
-  const { summary } = profileOf([child('Ann', { Fall: 60, Winter: 60.04 })]);
+  const { summary, growth } = profileOf([child('Ann', { Fall: 60, Winter: 60.04 })]);
+  assertLike(growthHeadline(growth), { figure: '+0.1%', caption: 'under 0.1 points, one child' });
   assert.match(summary, /^Brain scores barely moved since Fall\./);
 });
 

@@ -11,11 +11,11 @@ import { PERIODS } from './support/rooms.js';
 const [, WINTER] = PERIODS;
 
 testCases(
-  'the current period is listed first, and those to come last',
+  'the current period is listed first, and past ones last',
   (today) => byRelevance(PERIODS, today).map(({ name }) => name),
   [
     ['2026-08-01', ['Fall', 'Winter', 'Spring']],
-    [WINTER.start, ['Winter', 'Fall', 'Spring']],
+    [WINTER.start, ['Winter', 'Spring', 'Fall']],
   ],
 );
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { firstNames } from '../profile/wording.js';
 import { assertLike } from './support/checks.js';
 import { child, idsOf, profileOf } from './support/rooms.js';
 
@@ -67,4 +68,11 @@ test('NM rooms group by regulation and the others by persona', () => {
     { name: 'No persona yet', studentIds: ['Cy'] },
   ]);
   assert.equal(profileOf(roster.slice(0, 2), { programModel: 'ECSE' }).groups.length, 1);
+});
+
+test('a few children go by first name, unless another on the roster shares it', () => {
+  const roster = ['Ann Lee', 'Bo Diaz', 'Cy Park', 'Ann Roy'].map((displayName) => ({
+    displayName,
+  }));
+  assert.equal(firstNames(roster.slice(0, 3), roster, 2), 'Ann Lee, Bo +1');
 });

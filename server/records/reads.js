@@ -11,6 +11,7 @@ import { found } from '../http/refusals.js';
  *   select(viewer, filters)   the rows the viewer may see, with `id` and `sort_key`;
  *                             `filters.whole` is set when one record is read in full
  *   order                     one of ORDER
+ *   listOrder(filters)        optional: another, for its own list
  *   present(row)              optional: the row as the API gives it
  */
 
@@ -21,8 +22,18 @@ export async function readRecord(db, viewer, { select, present = asItIs, what },
   return present(found(await readListed(db, query, id), what));
 }
 
-export async function listRecords(db, viewer, { select, order, present = asItIs }, query) {
-  const { items, next } = await readPage(db, select(viewer, query), order, query);
+export async function listRecords(
+  db,
+  viewer,
+  { select, order, listOrder, present = asItIs },
+  query,
+) {
+  const { items, next } = await readPage(
+    db,
+    select(viewer, query),
+    listOrder?.(query) ?? order,
+    query,
+  );
   return { items: items.map(present), next };
 }
 

@@ -38,7 +38,7 @@ test('the dashboard and the profile give the same figures for every sample room'
 test('a room’s reasons follow each write at once', async () => {
   const school = await addSchool(server);
   const reasons = async () => pluck((await cardOf(school, 'Maple')).reasons, 'text');
-  assert.deepEqual(await reasons(), ['4 of 13 below 50', 'No walkthrough yet']);
+  assert.deepEqual(await reasons(), ['4 below 50', 'No walkthrough yet']);
   await add(school, 'walkthroughs', { partA: partAOf([1, 1, 2, 1, 1]) });
   await add(school, 'requests', { studentId: school.children['0106'] });
   await school.import('results', 'student_id,period,date,brain_score', '0105,Winter,2026-12-18,50');
