@@ -28,7 +28,7 @@ export const recordAbsence = (db, viewer, absence) =>
   createOnce(db, viewer, ABSENCES, absence, async (tx, insert) => {
     const { studentId, date, note } = absence;
     const child = await lockChild(tx, viewer, studentId);
-    await requireEnrolledBy(tx, studentId, date, 'date');
+    await requireEnrolledBy(tx, viewer, studentId, date, 'date');
     const day = moment(date).format('MMM D');
     if (
       await tx.row(sql`SELECT id FROM absences WHERE student_id = ${studentId} AND date = ${date}`)

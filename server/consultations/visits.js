@@ -14,7 +14,7 @@ const NEWS = {
 };
 
 const checkDay = (tx, viewer, { studentId, scheduledAt }) =>
-  requireEnrolledBy(tx, studentId, dayOf(scheduledAt, viewer.timeZone), 'scheduledAt');
+  requireEnrolledBy(tx, viewer, studentId, dayOf(scheduledAt, viewer.timeZone), 'scheduledAt');
 
 export const scheduleVisit = (db, viewer, visit) =>
   createOnce(db, viewer, VISITS, visit, async (tx, insert) => {

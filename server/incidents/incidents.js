@@ -40,7 +40,7 @@ function columnsOf(incident) {
 }
 
 const checkDay = (tx, viewer, { studentId, at = Date.now() }) =>
-  requireEnrolledBy(tx, studentId, dayOf(at, viewer.timeZone), 'at');
+  requireEnrolledBy(tx, viewer, studentId, dayOf(at, viewer.timeZone), 'at');
 
 export const recordIncident = (db, viewer, incident) =>
   createOnce(db, viewer, INCIDENTS, incident, async (tx, insert) => {

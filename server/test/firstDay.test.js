@@ -63,3 +63,12 @@ test('an incident can be recorded late: after the child left, and in the next ye
   await school.import('students', HEADER, '0106,,Oak,,');
   assertLike(await add(school, 'incidents', { at }), { at, classroomName: 'Maple' });
 });
+
+test('a child shown on the roster of a year that has yet to start can have an incident', async () => {
+  const school = await addSchool(server);
+  await startYear(server.db, { environmentId: school.id, year: '2040-41' });
+  await school.import('classrooms', 'classroom,grade,program_model', 'Oak,K,NM');
+  await school.import('students', HEADER, '0501,Pia Lund,Oak,,');
+  const [{ id: studentId }] = await itemsOf(school.principal, '/students');
+  assertLike(await tryToAdd(school, 'incidents', { studentId }), { status: 200 });
+});

@@ -53,6 +53,12 @@ function isCalledOff(history, { since, left_on: leftOn }) {
 const correctsWithdrawal = (history, { since, left_on: leftOn }) =>
   Boolean(leftOn) && history.stays.length === 0 && !(since > history.withdrawnOn);
 
+/** The child arrives on the day that was called off, unless the row gives another or they leave by then. */
+function reinstate({ environment }, history, withdrawnOn, { classroom, since, left_on: leftOn }) {
+  const day = [since ?? withdrawnOn, environment.yearStartsOn].sort().at(-1);
+  if (!leftOn || day < leftOn) history.enter(classroom.id, day);
+}
+
 function applyRow(run, history, row) {
   const { classroom, since, left_on: leftOn } = row.values;
   if (since && leftOn && leftOn < since) {
@@ -61,9 +67,11 @@ function applyRow(run, history, row) {
   if (leftOn && leftOn <= run.environment.yearStartsOn)
     return leaveBeforeTheYear(run, history, row);
   if (isCalledOff(history, row.values)) return;
+  const { withdrawnOn } = history;
   if (leftOn === null || correctsWithdrawal(history, row.values)) history.undoLeaving();
 
   if (!classroom) run.requireForNew(row, 'since', since ? ['classroom'] : []);
+  else if (history.isEmpty && withdrawnOn) reinstate(run, history, withdrawnOn, row.values);
   else if (history.isEmpty) enterFirstRoom(run, history, row.values);
   else if (since) moveOnDate(run, history, row);
   else moveToday(run, history, row);

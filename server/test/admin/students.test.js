@@ -212,6 +212,18 @@ test('a first-day withdrawal can be cleared, given another day, or followed by a
   }
 });
 
+test('a withdrawal on the day a child was due is safe to repeat, and clearing it restores that day', async () => {
+  const { enroll, staysOf } = await roster();
+  const due = addDays(today(), 7);
+  await enroll(`0501,Pia Lund,Birch,${due},`);
+  for (const cells of [`,,${due}`, `Birch,,${due}`, `Birch,${due},${due}`]) {
+    await enroll(`0501,,${cells}`);
+    assert.deepEqual(await staysOf('0501'), []);
+  }
+  await enroll('0501,,Birch,,CLEAR');
+  assert.deepEqual(await staysOf('0501'), [`Birch ${due}..`]);
+});
+
 test('--withdraw-absent before a year begins holds for that year, and not for the next', async () => {
   const school = await roster();
   async function enrollBothIn(year) {
