@@ -37,13 +37,15 @@ const KINDS = {
 const ABOVE_BARS = 84;
 
 export function Toasts() {
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       config={KINDS}
       position="bottom"
       // The library avoids the keyboard on iOS only.
       avoidKeyboard={false}
-      bottomOffset={useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_BARS}
+      topOffset={top + space.sm}
+      bottomOffset={useKeyboardHeight() + bottom + ABOVE_BARS}
     />
   );
 }

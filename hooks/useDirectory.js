@@ -1,5 +1,6 @@
 import { compareText, dotted } from '@transom/domain/text';
 import { ROUTES } from '@/config/routes';
+import { isGone } from '@/services/readCache';
 import { useRead } from './useRead';
 
 const byName = (a, b) => compareText(a.name, b.name);
@@ -10,9 +11,18 @@ function childOption({ id, displayName: name, studentNumber }, room) {
   return { value: id, label: name, about, name, classroomId: room.id, classroomName: room.name };
 }
 
+/** A child's name and room from the saved directory, while their `profile` has not been read. */
+export function useListedChild(id, profile) {
+  const { data } = useRead(ROUTES.directory, { enabled: profile.error?.status === 0 });
+  if (profile.data || isGone(profile.error)) return undefined;
+  const isTheChild = (child) => child.id === id;
+  const room = data?.classrooms.find(({ children }) => children.some(isTheChild));
+  return room && { ...room.children.find(isTheChild), classroomName: room.name };
+}
+
 /** Every room and every child, by name, as a picker's options. */
-export function useDirectory(options) {
-  const read = useRead(ROUTES.directory, options);
+export function useDirectory() {
+  const read = useRead(ROUTES.directory);
   const rooms = read.data?.classrooms ?? [];
   return {
     read,

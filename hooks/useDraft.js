@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
@@ -38,6 +38,9 @@ export function useDraft(name, initial, check) {
   const [busy, setBusy] = useState(false);
   const [unsaved, setUnsaved] = useState(false);
   const arriving = useRef(new Set());
+  // Discarding or closing the form calls off a save that is still waiting.
+  const interruptions = useRef(0);
+  useEffect(() => () => void (interruptions.current += 1), []);
   const values = { ...initial, ...saved };
   const problems = (tried && check(values)) || {};
 
@@ -57,6 +60,7 @@ export function useDraft(name, initial, check) {
 
   async function discard() {
     setTried(false);
+    interruptions.current += 1;
     if (arriving.current.size) await Promise.all(arriving.current);
     return drafts.remove(key);
   }
@@ -64,7 +68,9 @@ export function useDraft(name, initial, check) {
   /** Runs `save(values)`, which says whether it worked, or else `onProblem(firstWrongField)`. */
   async function submit(save, { onSaved, onProblem } = {}) {
     setBusy(true);
+    const before = interruptions.current;
     const allArrived = (await Promise.all(arriving.current)).every(Boolean);
+    if (interruptions.current !== before) return setBusy(false);
     const latest = { ...initial, ...drafts.get(key)?.values };
     const found = check(latest);
     setTried(true);

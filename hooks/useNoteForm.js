@@ -1,4 +1,5 @@
 import { noteProblems } from '@transom/domain/forms';
+import { useState } from 'react';
 import { ROUTES } from '@/config/routes';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
@@ -27,6 +28,9 @@ export function useNoteForm({ id, ...links }) {
   const queue = useQueue('note');
   const { rooms, children } = useDirectory();
   const original = useRecordWithUnsent('note', ROUTES.notes, id);
+  // Remembered, since each new try at reading clears the error.
+  const [wasDeleted, setWasDeleted] = useState(false);
+  if (original.error?.status === 404 && !wasDeleted) setWasDeleted(true);
   const draft = useDraft(
     noteDraftName({ id, ...links }),
     original.formValues(BLANK_NOTE, links),
@@ -72,6 +76,5 @@ export function useNoteForm({ id, ...links }) {
       { draft, done: 'Note saved.' },
     );
   }
-  const wasDeleted = original.error?.status === 404;
   return { original, draft, save: wasDeleted ? saveAsNew : save, wasDeleted, linkRoom, ...names };
 }

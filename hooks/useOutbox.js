@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/ServicesContext';
 import { useViewer } from '@/contexts/ViewerContext';
 import { isConflict } from '@/services/outbox';
+import { isGone } from '@/services/readCache';
 import { layOver, unsentRecords, withUnsent } from '@/services/unsent';
 import { toast } from '@/utils/toast';
 import { STORAGE_FULL } from './useDraft';
@@ -67,7 +68,7 @@ export function useListWithUnsent(kind, path, belongs, options) {
   return { ...read, data: read.data || items.length ? items : undefined };
 }
 
-// Offline, these open from a list's copy. The others' lists leave out their comments.
+// Until they are read by themselves, these open from a list's copy. The others' lists leave out their comments.
 const LISTED_WHOLE = ['note', 'incident'];
 
 /** One record with its unsent changes, or none where there is no `id`. `stored` is the server's own copy. */
@@ -77,7 +78,7 @@ export function useRecordWithUnsent(kind, routes, id) {
   const unsent = useUnsent(kind).find((record) => record.id === id);
   const onServer = !unsent?.isNew || unsent.unsent.stored;
   const read = useRead(routes.one(id), { enabled: Boolean(id && onServer) });
-  const fromList = read.error?.status === 0 && LISTED_WHOLE.includes(kind);
+  const fromList = !isGone(read.error) && LISTED_WHOLE.includes(kind);
   const stored = read.data ?? (fromList ? cache.listed(routes.list(), id) : undefined);
   const conflicted = Boolean(stored && unsent && isConflict(unsent.unsent));
   const data = unsent ? withUnsent(stored, unsent) : stored;

@@ -33,7 +33,7 @@ export function readAfterSending({ cache, session }, sent) {
   const lists = LISTED_AT[sent.kind]?.(sent.preview) ?? [];
   return Promise.all([
     onScreen,
-    ...lists.map((path) => cache.client.prefetchInfiniteQuery(cache.pagedQuery(scope, path))),
-    ...pagesOf(sent).map((path) => cache.client.prefetchQuery(cache.query(scope, path))),
+    ...lists.map((path) => cache.readAhead(cache.pagedQuery(scope, path))),
+    ...pagesOf(sent).map((path) => cache.readAhead(cache.query(scope, path))),
   ]);
 }

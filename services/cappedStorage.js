@@ -15,9 +15,10 @@ export function createCappedStorage(storage, { capacity, essential }) {
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
-  const storedRows = async () => storage.multiGet(await storedKeys());
-  const measure = async () =>
-    new Map((await storedRows()).map(([key, text]) => [key, bytesOf(text)]));
+  async function measure() {
+    const rows = await storage.multiGet(await storedKeys());
+    return new Map(rows.map(([key, text]) => [key, bytesOf(text)]));
+  }
 
   async function drop(keys) {
     keys.forEach((key) => sizes?.delete(key));
@@ -47,10 +48,8 @@ export function createCappedStorage(storage, { capacity, essential }) {
 
   return {
     getItem: (key) => storage.getItem(PREFIX + key),
-    entries: async () =>
-      (await inTurn(storedRows)).map(([key, text]) => [key.slice(PREFIX.length), text]),
     setItem: (key, text) => inTurn(() => write(PREFIX + key, text)),
     removeItem: (key) => inTurn(() => drop([PREFIX + key])),
-    clear: () => inTurn(async () => drop(await storedKeys())),
+    removeWhere: (matches) => inTurn(async () => drop((await storedKeys()).filter(matches))),
   };
 }

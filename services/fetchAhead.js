@@ -14,21 +14,16 @@ const childProfile = (id) => ROUTES.students.one(id, 'profile');
 export async function fetchAhead({ cache, connection, session }, rooms) {
   const scope = session.scope();
 
-  const firstPageOf = (path) =>
-    cache.client.fetchInfiniteQuery({ ...cache.pagedQuery(scope, path), ...LASTING }).then(
-      ({ pages }) => pages[0].items,
-      () => [],
-    );
+  async function firstPageOf(path) {
+    const list = await cache.readAhead({ ...cache.pagedQuery(scope, path), ...LASTING });
+    return list?.pages[0].items ?? [];
+  }
 
   async function readInTurn(paths) {
     const answers = [];
     for (const path of paths) {
       if (!connection.isOnline() || session.scope() !== scope) break;
-      answers.push(
-        await cache.client
-          .fetchQuery({ ...cache.query(scope, path), ...LASTING })
-          .catch(() => null),
-      );
+      answers.push(await cache.readAhead({ ...cache.query(scope, path), ...LASTING }));
     }
     return answers.filter(Boolean);
   }

@@ -9,7 +9,7 @@ export function keepInSync({ connection, session, minimumVersion, outbox, cache 
       minimumVersion.check(),
       session.refreshProfile(),
       session.revokeEnded(),
-      outbox.flush(),
+      outbox.retryCrashed().then(outbox.flush),
     ]);
 
   let underWay = 0;

@@ -99,6 +99,8 @@ export function createOutbox({ storage, currentUid, send, onSettled }) {
   const mark = (key, marked) =>
     inTurn(() => saved.get(key) && saved.put(key, marked(saved.get(key))).catch(() => {}));
 
+  const retry = (item) => mark(item.key, (queued) => ({ ...queued, refusal: null }));
+
   const crashesOn = {};
 
   /** An item that the server crashes on again and again must not hold up the rest for good. */
@@ -153,7 +155,16 @@ export function createOutbox({ storage, currentUid, send, onSettled }) {
       return flushing;
     },
 
-    retry: (item) => mark(item.key, (queued) => ({ ...queued, refusal: null })),
+    retry,
+
+    /** The server may have been mended since. */
+    retryCrashed: () =>
+      Promise.all(
+        saved
+          .all()
+          .filter(({ refusal }) => refusal?.code === 'server_error')
+          .map(retry),
+      ),
 
     /** Drops an item, and the later changes to the same record. */
     discard: (item) => inTurn(() => removeAll(ofRecord(item).filter(({ key }) => key >= item.key))),

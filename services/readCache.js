@@ -30,8 +30,8 @@ export function createReadCache({ storage, version, currentScope, call }) {
   });
   const client = new QueryClient({
     queryCache: new QueryCache({
-      onError: (error, { queryKey }) =>
-        isGone(error) && persister.removeQueries({ queryKey, exact: true }),
+      onError: (error, { queryHash }) =>
+        isGone(error) && capped.removeWhere((key) => key.includes(queryHash)),
     }),
     defaultOptions: {
       queries: {
@@ -50,15 +50,32 @@ export function createReadCache({ storage, version, currentScope, call }) {
       ? call(path)
       : Promise.reject(new Error('This school is no longer open.'));
 
+  const query = (scope, path) => ({ queryKey: [scope, path], queryFn: () => readAs(scope, path) });
+  const pagedQuery = (scope, path) => ({
+    queryKey: [scope, path, 'pages'],
+    queryFn: ({ pageParam }) => readAs(scope, withQuery(path, { cursor: pageParam })),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+  });
+
+  /** Waits for the server, where a plain prefetch would settle for a saved copy. Gives the latest data there is. */
+  async function readAhead({ queryKey, queryFn, ...options }) {
+    let settled = client.getQueryData(queryKey) !== undefined;
+    function ask(context) {
+      settled = true;
+      return queryFn(context);
+    }
+    const read = { ...options, queryKey, queryFn: ask };
+    await (read.getNextPageParam ? client.prefetchInfiniteQuery(read) : client.prefetchQuery(read));
+    if (!settled) await client.refetchQueries({ queryKey, exact: true }, { cancelRefetch: false });
+    return client.getQueryData(queryKey);
+  }
+
   return {
     client,
-    query: (scope, path) => ({ queryKey: [scope, path], queryFn: () => readAs(scope, path) }),
-    pagedQuery: (scope, path) => ({
-      queryKey: [scope, path, 'pages'],
-      queryFn: ({ pageParam }) => readAs(scope, withQuery(path, { cursor: pageParam })),
-      initialPageParam: null,
-      getNextPageParam: (page) => page.next,
-    }),
+    query,
+    pagedQuery,
+    readAhead,
     /** A record as it stands in any list of its collection that has been read. */
     listed: (collection, id) =>
       client
@@ -75,7 +92,7 @@ export function createReadCache({ storage, version, currentScope, call }) {
       }),
     clear() {
       client.clear();
-      return capped.clear();
+      return capped.removeWhere(() => true);
     },
   };
 }

@@ -12,7 +12,7 @@ test('a network that passes reads and loses writes sets off one catch-up, not a 
     connection,
     session: { refreshProfile() {}, revokeEnded() {}, store: { subscribe: () => () => {} } },
     minimumVersion: { check: async () => {} },
-    outbox: { flush },
+    outbox: { retryCrashed: async () => {}, flush },
     cache: { refresh },
   });
   await new Promise(setImmediate);

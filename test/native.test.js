@@ -1,12 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addDays } from '@transom/domain/calendar';
+import { addDays, todayIn } from '@transom/domain/calendar';
 import { PHOTO_TOO_LARGE } from '@transom/domain/forms';
 import { LIMITS } from '@transom/domain/limits';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import moment from 'moment';
 import {
   BackHandler,
   DeviceEventEmitter,
@@ -22,6 +23,8 @@ import { offerPicture } from './support/camera';
 import { openServer, PRINCIPAL } from './support/server';
 import { never } from './support/storage';
 import { openModals, see, seeNo, tap, type } from './support/user';
+
+const SCHOOL_ZONE = 'America/Chicago';
 
 const server = openServer();
 const phone = holdPhone(server);
@@ -78,16 +81,31 @@ describe('photos', () => {
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
 
-  test('saving waits for the photos that are still being shrunk', async () => {
+  /** Saves a note while its second photo is being shrunk. Gives the function that lets that finish. */
+  async function saveEarly(title) {
     const image = offerPicture();
     image.assets.push(...image.assets);
     let finishSecond;
     const second = new Promise((resolve) => (finishSecond = () => resolve(image)));
     image.renderAsync = jest.fn().mockResolvedValueOnce(image).mockReturnValueOnce(second);
-    await type('Title', 'Both easels');
+    await type('Title', title);
     await tap('Gallery');
     await screen.findByLabelText('Photo 1 of 1');
     await tap('Save note');
+    return finishSecond;
+  }
+
+  test('discarding calls off a save that is waiting for a photo', async () => {
+    const finishSecond = await saveEarly('Never mind');
+    await tap('Discard draft', 'Discard draft');
+    finishSecond();
+    await waitFor(() => expect(phone.keysUnder('transom.draft.')).toEqual([]));
+    await phone.allSent();
+    expect((await server.list('/notes'))[0].title).not.toBe('Never mind');
+  });
+
+  test('saving waits for the photos that are still being shrunk', async () => {
+    const finishSecond = await saveEarly('Both easels');
     finishSecond();
     await see('Note saved.');
     await phone.allSent();
@@ -154,16 +172,19 @@ describe('the date picker', () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await tap('Maple', 'Zoë Lindqvist', 'Record incident', 'Refusal');
     await type('What did the child do?', 'Hid in the tent');
-    await pick(/^Date: /, '2026-12-01T00:00');
-    await see('Tue, Dec 1, 2026');
-    await pick(/^Time: /, '2026-12-01T23:40');
+    const day = addDays(todayIn(SCHOOL_ZONE), -10);
+    await pick(/^Date: /, `${day}T00:00`);
+    await see(moment(day).format('ddd, MMM D, YYYY'));
+    await pick(/^Time: /, `${day}T23:40`);
     await see('11:40 PM');
     expect(dismiss).toHaveBeenCalled();
     await tap('Save incident');
     await see('Behavior history');
     await phone.allSent();
-    const [{ at }] = await server.query("SELECT at FROM incidents WHERE behavior LIKE '%the tent'");
-    expect(at).toBe('2026-12-02T05:40:00.000Z');
+    const [{ clock }] = await server.query(`
+      SELECT (at AT TIME ZONE '${SCHOOL_ZONE}')::text AS clock
+      FROM incidents WHERE behavior LIKE '%the tent'`);
+    expect(clock).toBe(`${day} 23:40:00`);
   });
 
   test('extends a period', async () => {

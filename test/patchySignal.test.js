@@ -42,6 +42,22 @@ test('a note sent in a moment of signal is still listed once the signal is gone'
   await see('Sent in the hallway');
 });
 
+test('after a relaunch too, a sent note leaves the outbox only once its list has been read', async () => {
+  await writeNote('Sent at launch');
+  phone.kill();
+  phone.goOnline();
+  const { network } = phone;
+  let listsRead = 0;
+  phone.network = async (url, request) => {
+    if (request.method !== 'GET' || !url.endsWith('/notes')) return network(url, request);
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    return network(url, request).finally(() => (listsRead += 1));
+  };
+  phone.launch();
+  await phone.allSent();
+  expect(listsRead).toBeGreaterThan(0);
+});
+
 test('another school’s push, tapped with no signal, leaves this school readable', async () => {
   act(() => push.open({ targetPath: '/periods', environmentId: HILLCREST }));
   await see(/switching needs a connection/);
@@ -54,7 +70,8 @@ test('a note that the server keeps failing on stops holding up the rest', async 
   await writeNote('Next in line');
   phone.goOnline();
   const { network } = phone;
-  const crash = () => Response.json({ code: 'internal', message: 'It broke.' }, { status: 500 });
+  const crash = () =>
+    Response.json({ code: 'server_error', message: 'It broke.' }, { status: 500 });
   phone.network = (url, request) =>
     request.body?.includes('Unlucky') ? crash() : network(url, request);
   await waitFor(async () => {
@@ -62,4 +79,8 @@ test('a note that the server keeps failing on stops holding up the rest', async 
     expect((await server.list('/notes'))[0].title).toBe('Next in line');
   });
   await see('1 item couldn’t be sent', 'Unlucky');
+
+  phone.goOnline();
+  phone.bringToFront();
+  await phone.allSent();
 });

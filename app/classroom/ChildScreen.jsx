@@ -8,7 +8,7 @@ import { Page } from '@/components/pages/Page';
 import { Loaded } from '@/components/states/Loaded';
 import { ROUTES } from '@/config/routes';
 import { useViewer } from '@/contexts/ViewerContext';
-import { useDirectory } from '@/hooks/useDirectory';
+import { useListedChild } from '@/hooks/useDirectory';
 import { useJumps } from '@/hooks/useJumps';
 import { useRead } from '@/hooks/useRead';
 import { isGone } from '@/services/readCache';
@@ -27,10 +27,8 @@ export function ChildScreen({ route, navigation }) {
   const read = useRead(ROUTES.students.one(studentId, 'profile'));
   const jumps = useJumps();
   const { student, request } = read.data ?? {};
-  // Offline, a child who was never opened is still in the saved directory.
-  const { children } = useDirectory({ enabled: read.error?.status === 0 });
-  const listed = !isGone(read.error) && children.find(({ value }) => value === studentId);
-  const name = student?.displayName ?? listed?.name;
+  const listed = useListedChild(studentId, read);
+  const name = (student ?? listed)?.displayName;
   const status = student?.consultationStatus;
 
   const actions = (

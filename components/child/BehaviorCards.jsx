@@ -49,7 +49,7 @@ export function BehaviorHistoryCard({ title = 'Behavior history', studentId, inc
           <Row
             key={id}
             title={type}
-            subtitle={capitalized(dotted(when(at), antecedent && `Came after: ${antecedent}`))}
+            subtitle={capitalized(dotted(when(at), antecedent && `Just before: ${antecedent}`))}
             trailing={unsent && <UnsentTag item={unsent} />}
             onPress={() => navigation.navigate('Incident', { id })}
           />
