@@ -32,7 +32,9 @@ export function Fact({ label, text }) {
   if (!text) return null;
   return (
     <Stack gap="none">
-      <Text kind="small">{label}</Text>
+      <Text kind="smallLabel" color={tones.plain.text}>
+        {label}
+      </Text>
       <Text selectable>{text}</Text>
     </Stack>
   );

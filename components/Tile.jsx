@@ -11,11 +11,11 @@ export function Tile({ figure, caption, tone = 'purple', onPress }) {
   const { narrow } = useLayout();
   const ink = tones[tone].text;
   return (
-    <Panel tone={tone} onPress={onPress} style={styles.tile}>
+    <Panel tone={tone} onPress={onPress} style={[styles.tile, narrow && styles.narrow]}>
       <Text kind={narrow ? 'cardTitle' : 'heading'} color={ink}>
         {figure}
       </Text>
-      <Text kind="small" color={ink}>
+      <Text kind={narrow ? 'tiny' : 'small'} color={ink}>
         {caption}
       </Text>
     </Panel>
@@ -35,5 +35,6 @@ export function Tiles({ children }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, paddingHorizontal: 10, paddingVertical: space.sm, maxWidth: '100%' },
+  narrow: { paddingHorizontal: space.xs, alignItems: 'center' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -15,7 +15,7 @@ export function foiLevelOf(meanRating) {
 
 export const showFoi = (meanRating) => String(rounded(meanRating, [MODERATE_FROM, HIGH_FROM]));
 
-/** Stands in for a level or a rating that has not been given. */
+/** Stands in for a level that has not been given. */
 export const NOT_RATED = 'Not rated';
 
 export const foiLabel = (level) => (level ? `${level} Fidelity` : 'No walkthrough yet');

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { radius, space } from '@/constants/theme';
 
 // A page's content slides under its header's rounded edge.
-const CLEARANCE = radius.bar + space.md;
+const CLEARANCE = radius.bar + space.xl;
 
 function createJumps() {
   const places = new Map();

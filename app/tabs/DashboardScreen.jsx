@@ -48,7 +48,7 @@ function NoRooms({ read, chosen, program, search, setSearch, setProgram }) {
 
 export function DashboardScreen() {
   const dashboard = useDashboard(warmCharts);
-  const { read, rooms, chosen, summary, programs, program, setProgram } = dashboard;
+  const { read, rooms, chosen, summary, programs, program, setProgram, search } = dashboard;
   const { twoColumns } = useLayout();
   const Programs = twoColumns ? ProgramCard : Shortcuts;
   return (
@@ -64,15 +64,18 @@ export function DashboardScreen() {
       <ProgramChips value={program} onChange={setProgram} />
       {chosen.length > 0 && (
         <>
-          <Stack gap={twoColumns ? 'md' : 'sm'}>
-            <SummaryCards
-              rooms={chosen}
-              summary={summary}
-              program={program}
-              period={read.data.period}
-            />
-            <Programs programs={programs} program={program} period={read.data.period} />
-          </Stack>
+          {/* On a phone, the matches would be under the keyboard. */}
+          {(twoColumns || !search) && (
+            <Stack gap={twoColumns ? 'md' : 'sm'}>
+              <SummaryCards
+                rooms={chosen}
+                summary={summary}
+                program={program}
+                period={read.data.period}
+              />
+              <Programs programs={programs} program={program} period={read.data.period} />
+            </Stack>
+          )}
           <RoomListControls {...dashboard} />
         </>
       )}

@@ -1,12 +1,7 @@
-import {
-  foiLevelOf,
-  NOT_RATED,
-  RATING_LABELS,
-  showFoi,
-  TOP_RATING,
-} from '@transom/domain/fidelity';
+import { foiLevelOf, RATING_LABELS, showFoi, TOP_RATING } from '@transom/domain/fidelity';
 import { FOI_TONE } from '@/constants/theme';
 import { Line, Stack } from '../Flow';
+import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { Meter } from './Meter';
 
@@ -20,7 +15,11 @@ export function DomainRatings({ partA, averaged, track }) {
             <Text kind={averaged ? 'small' : 'body'} fills>
               {domain}
             </Text>
-            {!averaged && <Text kind="small">{RATING_LABELS[rating] ?? NOT_RATED}</Text>}
+            {rating === null ? (
+              <Tag tone="red" icon="alert-circle" text="Needs a rating" />
+            ) : (
+              !averaged && <Text kind="small">{RATING_LABELS[rating]}</Text>
+            )}
             {rating !== null && (
               <Text kind={averaged ? 'smallLabel' : 'strong'}>{showFoi(rating)}</Text>
             )}

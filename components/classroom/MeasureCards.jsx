@@ -59,6 +59,11 @@ export function EfCard({ profile }) {
         <EfDomain key={domain.name} profile={profile} domain={domain} open={open} />
       ))}
       {profile.ef.length === 0 && <Text kind="quiet">No EF scores yet.</Text>}
+      {profile.ef.length > 0 && (
+        <Text kind="small">
+          Each bar divides the room’s children by their score. Tap a count for the names.
+        </Text>
+      )}
       {sheet}
     </Card>
   );

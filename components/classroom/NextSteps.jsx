@@ -43,5 +43,11 @@ export function NextSteps({ profile: { strategies, needsImprovement, children },
 
 const styles = StyleSheet.create({
   steps: { alignItems: 'stretch' },
-  step: { flex: 1, gap: 0, paddingHorizontal: 10, paddingVertical: space.xs + 2 },
+  step: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 0,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs + 2,
+  },
 });

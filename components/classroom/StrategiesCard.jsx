@@ -20,7 +20,7 @@ export function StrategyBody({ strategy, group, children }) {
       <Fact label="With" text={group} />
       <Steps steps={steps} />
       <Fact label="What to look for" text={lookFor} />
-      <Line wraps spread>
+      <Line wraps spread gap="md">
         <Text kind="small">{dotted(minutes && `${minutes} min`, frequency, source)}</Text>
         {children}
       </Line>

@@ -15,13 +15,13 @@ import { Notice } from '../Panel';
 import { Subheading } from '../Subheading';
 import { Text } from '../Text';
 
-function scoreStory({ brainScore, previousBrainScore, scorePeriod, gap, lowestSkill }) {
+function scoreStory({ brainScore, previousBrainScore, gap, lowestSkill }) {
   if (!isGiven(brainScore)) return gap;
   const change = isGiven(previousBrainScore) && showChangeBetween(previousBrainScore, brainScore);
   const story = capitalized(
     dotted(change === '0' ? 'no change' : change, lowestSkill && `lowest in ${lowestSkill}`),
   );
-  return [story, gap && dotted(`${scorePeriod} score`, gap)].filter(Boolean).join('\n');
+  return [story, gap].filter(Boolean).join('\n');
 }
 
 function SupportList({ title, rows }) {
@@ -32,7 +32,13 @@ function SupportList({ title, rows }) {
       {rows.map((child) => {
         const consultation = CONSULTATION_STATUS[child.consultationStatus];
         return (
-          <ChildRow key={child.id} child={child} score={child.brainScore} note={scoreStory(child)}>
+          <ChildRow
+            key={child.id}
+            child={child}
+            score={child.brainScore}
+            scoreNote={child.gap && child.scorePeriod}
+            note={scoreStory(child)}
+          >
             {consultation.label && (
               <Text kind="smallLabel" color={tone[consultation.tone].text}>
                 {consultation.label}

@@ -56,7 +56,10 @@ function StageBar({ stages }) {
 function commonestStages(stages) {
   const most = Math.max(...stages.map(({ count }) => count));
   const tied = stages.filter(({ count }) => count === most).map(({ stage }) => stage);
-  return tied.length === 1 ? `Stage ${tied} is most common` : `Most at stages ${listed(tied)}`;
+  if (tied.length === 1) return `Stage ${tied} is most common`;
+  return stages.every(({ count }) => [0, most].includes(count))
+    ? 'Spread evenly'
+    : `Most at stages ${listed(tied)}`;
 }
 
 function fidelityCaption({ foi, roomCount }) {

@@ -28,9 +28,11 @@ export function FeedItem({ notification: { kind, body, at, read }, onPress }) {
         <IconCircle icon="notifications" {...LOOKS[kind]} />
         <Stack gap="none" fills>
           <Text kind={read ? 'body' : 'label'}>{body}</Text>
-          <Text kind="small">{capitalized(when(at))}</Text>
+          <Line spread>
+            <Text kind="small">{capitalized(when(at))}</Text>
+            {!read && <Tag tone="amber" text="New" />}
+          </Line>
         </Stack>
-        {!read && <Tag tone="amber" text="New" />}
       </Line>
     </Card>
   );

@@ -91,13 +91,13 @@ export const NO_GROWTH_TITLES = {
 
 const firstName = ({ displayName }) => displayName.split(' ')[0];
 
-/** "Mateo, Theo +2". A child who shares a first name with another on the `roster` is named in full. */
+/** "Mateo, Theo and 2 more". A child who shares a first name with another on the `roster` is named in full. */
 export function firstNames(group, roster, most) {
   const isUnique = (name) => roster.filter((child) => firstName(child) === name).length === 1;
   const names = group
     .slice(0, most)
     .map((child) => (isUnique(firstName(child)) ? firstName(child) : child.displayName));
-  return `${names.join(', ')}${group.length > most ? ` +${group.length - most}` : ''}`;
+  return `${names.join(', ')}${group.length > most ? ` and ${group.length - most} more` : ''}`;
 }
 
 export const NO_SKILLS =

@@ -74,5 +74,5 @@ test('a few children go by first name, unless another on the roster shares it', 
   const roster = ['Ann Lee', 'Bo Diaz', 'Cy Park', 'Ann Roy'].map((displayName) => ({
     displayName,
   }));
-  assert.equal(firstNames(roster.slice(0, 3), roster, 2), 'Ann Lee, Bo +1');
+  assert.equal(firstNames(roster.slice(0, 3), roster, 2), 'Ann Lee, Bo and 1 more');
 });
