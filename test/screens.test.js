@@ -47,6 +47,8 @@ test('the dashboard filters, sorts and searches its rooms', async () => {
   await seeNo('Aspen');
   await tap('RSG');
   await see('No matching classrooms');
+  await seeNo('Neurocognitive age');
+  await tap('Close search');
   await visit('My walkthroughs', 'Every room, newest first', 'Maple');
 });
 
