@@ -189,6 +189,9 @@ test('a screen loads with one request, and a failed load offers Retry', async ({
   phone,
   school,
 }) => {
+  const unavailable = { status: 503, json: { code: 'unavailable', message: 'Try again soon.' } };
+  // With no dashboard nothing is fetched ahead, so every request counted is the screen's own.
+  await page.route('**/dashboard', (route) => route.fulfill(unavailable));
   const asked = [];
   page.on(
     'request',
@@ -209,7 +212,6 @@ test('a screen loads with one request, and a failed load offers Retry', async ({
     expect(asked.splice(0).filter(isForScreen)).toEqual([route]);
   }
 
-  const unavailable = { status: 503, json: { code: 'unavailable', message: 'Try again soon.' } };
   await page.route('**/walkthroughs?mine=true', (route) => route.fulfill(unavailable), {
     times: 1,
   });
